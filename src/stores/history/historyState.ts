@@ -1,0 +1,26 @@
+import type { RunOverview } from '../../types/repositories';
+import type { TargetResult } from '../../types/result';
+import type { BenchmarkRun } from '../../types/run';
+
+export interface RunDetail {
+  run: BenchmarkRun;
+  results: TargetResult[];
+}
+
+export interface HistoryState {
+  overview: RunOverview;
+  /** The runs that Home shows. */
+  latestRun: BenchmarkRun | null;
+  latestCompletedRun: BenchmarkRun | null;
+  /** Reloads the fields above; call it after a run is stored. */
+  refreshOverview(): Promise<void>;
+  getRun(runId: string): Promise<BenchmarkRun | null>;
+  getRunDetail(runId: string): Promise<RunDetail | null>;
+  deleteRuns(runIds: string[]): Promise<void>;
+  deletePlanRuns(planId: string): Promise<void>;
+  /** Writes the export file and opens the share sheet. */
+  exportRuns(
+    selection: { runIds: string[] } | { planId: string | null },
+    format: 'csv' | 'json',
+  ): Promise<void>;
+}

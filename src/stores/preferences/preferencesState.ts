@@ -1,0 +1,7 @@
+import type { Preferences } from '../../types/preferences';
+
+export interface PreferencesState {
+  preferences: Preferences;
+  loadPreferences(): Promise<void>;
+  updatePreferences(changes: Partial<Preferences>): Promise<void>;
+}

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { loadSettingsSchema } from './loadSettings';
+
+export const modelMetadataSchema = z.object({
+  architecture: z.string(),
+  parameterCount: z.number().nullable(),
+  trainedContextLength: z.int().nullable(),
+  layerCount: z.int().nullable(),
+  embeddingLength: z.int().nullable(),
+  headCount: z.int().nullable(),
+  /** The mean over the layers when the file lists one count per layer. */
+  kvHeadCount: z.number().nullable(),
+  keyLength: z.int().nullable(),
+  valueLength: z.int().nullable(),
+  hasChatTemplate: z.boolean(),
+});
+export type ModelMetadata = z.infer<typeof modelMetadataSchema>;
+
+export const modelTargetSchema = loadSettingsSchema.extend({
+  id: z.uuid(),
+  displayName: z.string(),
+  source: z.enum(['hub', 'url', 'local']),
+  sourceUrl: z.string().nullable(),
+  repoId: z.string().nullable(),
+  /** Display text only; never part of a path. */
+  fileName: z.string(),
+  format: z.literal('gguf'),
+  quantization: z.string().nullable(),
+  /** 0 until the size is known. */
+  sizeBytes: z.int(),
+  /** Generated file name, relative to the models directory. */
+  localPath: z.string(),
+  sha256: z.string().nullable(),
+  state: z.enum(['pending', 'downloading', 'ready', 'failed', 'unsupported']),
+  progress: z.number().min(0).max(1),
+  errorMessage: z.string().nullable(),
+  /** Second line under `errorMessage`. */
+  errorDetail: z.string().nullable(),
+  metadata: modelMetadataSchema.nullable(),
+  /** The `gpuLayers` value that the GPU toggle restores. */
+  lastGpuLayers: z.int(),
+  /** "Try anyway": load the model even when it is predicted not to fit. */
+  ignoreMemoryLimit: z.boolean(),
+  /** Settings whose last load ended with the OS killing the app for memory. */
+  memoryKillSettings: z.array(loadSettingsSchema),
+  measuredPeak: z
+    .object({ peakMemoryMB: z.int(), loadSettings: loadSettingsSchema })
+    .nullable(),
+  createdAt: z.iso.datetime(),
+});
+export type ModelTarget = z.infer<typeof modelTargetSchema>;
+
+export type FitLevel = 'fits' | 'tight' | 'tooLarge';
+
+export interface MemoryEstimate {
+  estimatedBytes: number;
+  fitLevel: FitLevel;
+}

@@ -1,0 +1,29 @@
+import type { ModelTarget } from '../model';
+import type { BenchmarkRun } from '../run';
+
+/** Properties are counts and enum values only, so that no user text can be attached. */
+export interface AnalyticsEvents {
+  model_added: { source: ModelTarget['source']; state: ModelTarget['state'] };
+  run_finished: {
+    status: BenchmarkRun['status'];
+    rowCount: number;
+    repeats: number;
+  };
+  export_shared: { format: 'csv' | 'json'; runCount: number };
+}
+
+/** What features call. It never throws and is never awaited. */
+export interface EventTracker {
+  track<Name extends keyof AnalyticsEvents>(
+    event: Name,
+    props: AnalyticsEvents[Name],
+  ): void;
+}
+
+/** Delivers one event. */
+export interface Analytics {
+  track<Name extends keyof AnalyticsEvents>(
+    event: Name,
+    props: AnalyticsEvents[Name] & { installId: string },
+  ): Promise<void>;
+}

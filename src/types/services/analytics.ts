@@ -1,5 +1,6 @@
 import type { ModelTarget } from '../model';
 import type { BenchmarkRun } from '../run';
+import type { BillingOutcome, BillingProduct, PaywallReason } from './billing';
 
 /** Properties are counts and enum values only, so that no user text can be attached. */
 export interface AnalyticsEvents {
@@ -10,6 +11,9 @@ export interface AnalyticsEvents {
     repeats: number;
   };
   export_shared: { format: 'csv' | 'json'; runCount: number };
+  paywall_opened: { reason: PaywallReason };
+  purchase_finished: { kind: BillingProduct['kind']; outcome: BillingOutcome };
+  restore_finished: { outcome: BillingOutcome };
 }
 
 /** What features call. It never throws and is never awaited. */

@@ -19,6 +19,13 @@ export interface StoreEntitlement {
 export type PurchaseOutcome =
   { status: 'purchased'; productId: string } | { status: 'pending' };
 
+/** How a purchase or a restore ended. */
+export type BillingOutcome =
+  'unlocked' | 'pending' | 'nothingToRestore' | BillingErrorCode;
+
+/** The action that opened the Paywall. */
+export type PaywallReason = 'run' | 'history' | 'export' | 'unlock';
+
 export interface Billing {
   getProducts(): Promise<BillingResult<BillingProduct[]>>;
   purchase(productId: string): Promise<BillingResult<PurchaseOutcome>>;

@@ -21,6 +21,7 @@ export const failureKindSchema = z.enum([
   'decode',
   'timeout',
   'processExit',
+  'unreliableTiming',
   'unknown',
 ]);
 export type FailureKind = z.infer<typeof failureKindSchema>;
@@ -70,10 +71,12 @@ export const targetResultSchema = z.object({
   generationMs: z.int().nullable(),
   promptTokens: z.int().nullable(),
   outputTokens: z.int().nullable(),
-  /** N ÷ generation time; null when N < 2. */
+  /** N ÷ generation time before rounding; null when N < 2. */
   tokensPerSec: z.number().nullable(),
   /** (N − 1) ÷ generation time, the rate that ranks targets; null when N < 2. */
   decodeTokensPerSec: z.number().nullable(),
+  /** The token callbacks were late or merged, so the times exclude that delay. */
+  isTimingCorrected: z.boolean(),
   enginePromptMs: z.number().nullable(),
   enginePromptTokensPerSec: z.number().nullable(),
   engineDecodeTokensPerSec: z.number().nullable(),

@@ -16,6 +16,15 @@ export const modelMetadataSchema = z.object({
 });
 export type ModelMetadata = z.infer<typeof modelMetadataSchema>;
 
+const downloadRecordSchema = z.object({
+  /** From the hub listing, where it gives them. */
+  expectedSizeBytes: z.int().nullable(),
+  expectedSha256: z.string().nullable(),
+  /** The ETag or Last-Modified value of the version in the partial file. */
+  validator: z.string().nullable(),
+});
+export type DownloadRecord = z.infer<typeof downloadRecordSchema>;
+
 export const modelTargetSchema = loadSettingsSchema.extend({
   id: z.uuid(),
   displayName: z.string(),
@@ -31,6 +40,8 @@ export const modelTargetSchema = loadSettingsSchema.extend({
   /** Generated file name, relative to the models directory. */
   localPath: z.string(),
   sha256: z.string().nullable(),
+  /** Absent for an imported file. */
+  download: downloadRecordSchema.optional(),
   state: z.enum(['pending', 'downloading', 'ready', 'failed', 'unsupported']),
   progress: z.number().min(0).max(1),
   errorMessage: z.string().nullable(),

@@ -41,8 +41,16 @@ export interface RunOverview {
   plans: PlanRunStatistics[];
 }
 
+export interface RunQuery {
+  /** null selects the runs of every plan. */
+  planId: string | null;
+  /** null selects the first page. */
+  cursor: string | null;
+  limit: number;
+}
+
 export interface RunPage {
-  /** Newest first. */
+  /** Newest first, by the order first stored. Corrupt runs are left out. */
   runs: BenchmarkRun[];
   nextCursor: string | null;
 }
@@ -54,11 +62,7 @@ export interface RunRepository {
   /** Ordered by row, then by repeat. */
   getResults(run: BenchmarkRun): Promise<TargetResult[]>;
   getOverview(): Promise<RunOverview>;
-  listRuns(query: {
-    planId: string | null;
-    cursor: string | null;
-    limit: number;
-  }): Promise<RunPage>;
+  listRuns(query: RunQuery): Promise<RunPage>;
   deleteRuns(runIds: string[]): Promise<void>;
   deletePlanRuns(planId: string): Promise<void>;
 }

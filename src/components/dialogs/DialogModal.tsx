@@ -1,0 +1,72 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE } from '../../theme';
+import { DialogBody } from './DialogBody';
+import type { DialogRequest } from './dialogRequest';
+import { MenuBody } from './MenuBody';
+
+const ANIMATION_MS = 180;
+
+interface Props {
+  request: DialogRequest;
+  /** Called after the closing animation. */
+  onClosed: (optionIndex: number | null) => void;
+}
+
+export function DialogModal({ request, onClosed }: Props) {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [choice, setChoice] = useState<{ optionIndex: number | null } | null>(
+    null,
+  );
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // The first choice wins, so that a double tap acts once.
+  const choose = (optionIndex: number | null) =>
+    setChoice(previous => previous ?? { optionIndex });
+  const isMenu = request.presentation === 'menu';
+  const isSliding = isMenu && !isMotionReduced;
+  const Body = isMenu ? MenuBody : DialogBody;
+  return (
+    <Modal
+      isVisible={choice === null}
+      aria-label={request.title}
+      animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
+      animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={ANIMATION_MS}
+      animationOutTiming={ANIMATION_MS}
+      backdropTransitionInTiming={ANIMATION_MS}
+      backdropTransitionOutTiming={ANIMATION_MS}
+      backdropOpacity={0.6}
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onAccessibilityEscape={() => choose(null)}
+      onBackButtonPress={() => choose(null)}
+      onBackdropPress={() => choose(null)}
+      onModalHide={() => onClosed(choice?.optionIndex ?? null)}
+      style={
+        isMenu
+          ? styles.menu
+          : [
+              styles.dialog,
+              {
+                marginVertical: Math.max(insets.top, insets.bottom) + SPACE.lg,
+              },
+            ]
+      }
+    >
+      <Body request={request} onChoose={choose} />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { margin: 0, justifyContent: 'flex-end' },
+  dialog: { marginHorizontal: SPACE.xxl },
+});

@@ -1,0 +1,87 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_MAX_WIDTH, RADIUS, SPACE, useColors } from '../../theme';
+import { AppText, Divider, IconButton, IconTile, ListRow } from '../ui';
+import type { DialogBodyProps } from './dialogRequest';
+
+export function MenuBody({ request, onChoose }: DialogBodyProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.sheet,
+        {
+          backgroundColor: colors.card,
+          paddingBottom: insets.bottom + SPACE.sm,
+        },
+      ]}
+    >
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="title" numberOfLines={2}>
+            {request.title}
+          </AppText>
+          {request.message ? (
+            <AppText variant="footnote" tone="neutral">
+              {request.message}
+            </AppText>
+          ) : null}
+        </View>
+        <IconButton
+          icon={X}
+          label="Close"
+          tone="neutral"
+          onPress={() => onChoose(null)}
+        />
+      </View>
+      <Divider />
+      <FlatList
+        data={request.options}
+        ItemSeparatorComponent={Divider}
+        style={styles.list}
+        renderItem={({ item: option, index }) => {
+          const tone = option.isDestructive ? 'danger' : undefined;
+          return (
+            <ListRow
+              role={option.isSelected === undefined ? 'button' : 'radio'}
+              aria-checked={option.isSelected}
+              title={option.label}
+              titleTone={tone}
+              subtitle={option.description}
+              leading={
+                option.icon && <IconTile icon={option.icon} tone={tone} />
+              }
+              trailing={
+                option.isSelected && <Check size={18} color={colors.accent} />
+              }
+              disabled={option.isDisabled}
+              onPress={() => onChoose(index)}
+            />
+          );
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    width: '100%',
+    maxWidth: CONTENT_MAX_WIDTH.form,
+    maxHeight: '85%',
+    alignSelf: 'center',
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACE.sm,
+    paddingLeft: SPACE.lg,
+  },
+  titles: { flex: 1, gap: 2 },
+  list: { flexGrow: 0 },
+});

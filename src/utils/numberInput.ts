@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import type { NumberRange } from '../constants/limits';
+import { formatNumber } from './formatQuantity';
+
+const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([,.' ]\d{3})+$/;
+
+/**
+ * Parses typed text, or returns null. In an integer field "2,048" and "2.048"
+ * can only be grouped digits; in a decimal field the comma is a decimal comma.
+ */
+export function parseNumberInput(
+  text: string,
+  kind: 'integer' | 'decimal',
+): number | null {
+  // NFKC maps full-width digits and no-break spaces to ASCII.
+  const cleanText = text.normalize('NFKC').trim();
+  if (kind === 'integer' && GROUPED_INTEGER_PATTERN.test(cleanText)) {
+    return Number(cleanText.replace(/\D/g, ''));
+  }
+  if (!DECIMAL_PATTERN.test(cleanText)) {
+    return null;
+  }
+  const value = Number(cleanText.replace(',', '.'));
+  return kind === 'decimal' || Number.isInteger(value) ? value : null;
+}
+
+export function describeNumberRange(
+  range: NumberRange,
+  kind: 'integer' | 'decimal',
+): string {
+  const formatLimit = (limit: number) =>
+    Number.isInteger(limit) ? formatNumber(limit) : String(limit);
+  return `${kind === 'integer' ? 'a whole number' : 'a number'} from ${formatLimit(range.min)} to ${formatLimit(range.max)}`;
+}
+
+/** Returns a schema from typed text to a number. Its one error message states the range. */
+export function createNumberInputSchema(
+  range: NumberRange,
+  kind: 'integer' | 'decimal',
+) {
+  const error = `Enter ${describeNumberRange(range, kind)}.`;
+  return z
+    .string()
+    .transform(text => parseNumberInput(text, kind))
+    .pipe(
+      z.number({ error }).min(range.min, { error }).max(range.max, { error }),
+    );
+}
+
+/** As `createNumberInputSchema`, but blank text gives null. */
+export function createOptionalNumberInputSchema(
+  range: NumberRange,
+  kind: 'integer' | 'decimal',
+) {
+  return z
+    .string()
+    .transform(text => (text.trim() === '' ? null : text))
+    .pipe(createNumberInputSchema(range, kind).nullable());
+}

@@ -1,4 +1,6 @@
-import type { RunOverview } from '../../types/repositories';
+import type { ExportFormat } from '../../benchmark/export/exportEncoder';
+import type { RunSelection } from '../../benchmark/export/writeExportFile';
+import type { RunOverview, RunPage, RunQuery } from '../../types/repositories';
 import type { TargetResult } from '../../types/result';
 import type { BenchmarkRun } from '../../types/run';
 
@@ -16,11 +18,9 @@ export interface HistoryState {
   refreshOverview(): Promise<void>;
   getRun(runId: string): Promise<BenchmarkRun | null>;
   getRunDetail(runId: string): Promise<RunDetail | null>;
+  listRuns(query: RunQuery): Promise<RunPage>;
   deleteRuns(runIds: string[]): Promise<void>;
   deletePlanRuns(planId: string): Promise<void>;
   /** Writes the export file and opens the share sheet. */
-  exportRuns(
-    selection: { runIds: string[] } | { planId: string | null },
-    format: 'csv' | 'json',
-  ): Promise<void>;
+  exportRuns(selection: RunSelection, format: ExportFormat): Promise<void>;
 }

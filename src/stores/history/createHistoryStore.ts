@@ -1,0 +1,64 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { writeExportFile } from '../../benchmark/export/writeExportFile';
+import { EMPTY_OVERVIEW } from '../../storage/runs/runOverview';
+import type { StoreContext } from '../storeContext';
+import type { HistoryState } from './historyState';
+
+export function createHistoryStore({
+  services,
+  repositories: { runs },
+  tracker,
+  wakeLock,
+}: StoreContext): StoreApi<HistoryState> {
+  // Serialized so that an earlier refresh cannot finish last and leave stale state.
+  const refreshMutex = new Mutex();
+  // Serialized because each export removes the previous export's file.
+  const exportMutex = new Mutex();
+
+  const getOptionalRun = async (runId: string | null) =>
+    runId === null ? null : runs.getRun(runId);
+
+  return createStore<HistoryState>((set, get) => ({
+    overview: EMPTY_OVERVIEW,
+    latestRun: null,
+    latestCompletedRun: null,
+
+    refreshOverview: () =>
+      refreshMutex.runExclusive(async () => {
+        const overview = await runs.getOverview();
+        const [latestRun, latestCompletedRun] = await Promise.all([
+          getOptionalRun(overview.latestRunId),
+          getOptionalRun(overview.latestCompletedRunId),
+        ]);
+        set({ overview, latestRun, latestCompletedRun });
+      }),
+
+    getRun: runId => runs.getRun(runId),
+
+    async getRunDetail(runId) {
+      const run = await runs.getRun(runId);
+      return run && { run, results: await runs.getResults(run) };
+    },
+
+    listRuns: query => runs.listRuns(query),
+
+    // A deletion that rejects may have committed, so the overview is reloaded either way.
+    deleteRuns: runIds =>
+      runs.deleteRuns(runIds).finally(get().refreshOverview),
+
+    deletePlanRuns: planId =>
+      runs.deletePlanRuns(planId).finally(get().refreshOverview),
+
+    exportRuns: (selection, format) =>
+      exportMutex.runExclusive(async () => {
+        const { path, mimeType, runCount } = await wakeLock.holdDuring(() =>
+          writeExportFile({ files: services.files, runs }, selection, format),
+        );
+        const outcome = await services.shareSheet.shareFile(path, mimeType);
+        if (outcome === 'shared') {
+          tracker.track('export_shared', { format, runCount });
+        }
+      }),
+  }));
+}

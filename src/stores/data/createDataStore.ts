@@ -1,0 +1,37 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getExportsDirectory } from '../../benchmark/export/exportPaths';
+import { getModelsDirectory } from '../../models/modelPaths';
+import { deleteAllData, type DataStores } from '../deleteAllData';
+import type { StoreContext } from '../storeContext';
+import type { DataState } from './dataState';
+
+export function createDataStore(
+  context: StoreContext,
+  stores: DataStores,
+): StoreApi<DataState> {
+  const { files } = context.services;
+
+  async function getDirectoryBytes(directory: string) {
+    const entries = await files.listDirectory(directory);
+    return entries.reduce((total, entry) => total + entry.sizeBytes, 0);
+  }
+
+  return createStore<DataState>(() => ({
+    async getStorageUsage() {
+      const [models, records, exports, free] = await Promise.all([
+        getDirectoryBytes(getModelsDirectory(files)),
+        context.repositories.getRecordBytes(),
+        getDirectoryBytes(getExportsDirectory(files)),
+        files.getFreeBytes(),
+      ]);
+      return {
+        models,
+        records,
+        exports,
+        free,
+        total: models + records + exports,
+      };
+    },
+    deleteAllData: () => deleteAllData(context, stores),
+  }));
+}

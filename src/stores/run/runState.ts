@@ -1,3 +1,7 @@
+import type {
+  LiveFigures,
+  RunProgress,
+} from '../../benchmark/runner/runProgress';
 import type { BenchmarkPlan } from '../../types/plan';
 import type { BenchmarkRun } from '../../types/run';
 import type { ThermalState } from '../../types/thermal';
@@ -15,17 +19,28 @@ export type StartRunOutcome =
 export interface RunState {
   /** Non-null from the start of a run until its last model is released. */
   activeRun: BenchmarkRun | null;
+  /** Non-null exactly while `activeRun` is. */
+  progress: RunProgress | null;
+  /** Changes several times a second; select single fields. */
+  live: LiveFigures;
+  /** The run that was started last in this process. */
+  latestRunId: string | null;
   /** The run that the previous process left unfinished. */
   interruptedRun: BenchmarkRun | null;
   /** A finished run whose latest state is not in storage. */
   unsavedRun: RunDetail | null;
   recoverInterruptedRun(): Promise<void>;
   dismissInterruptedRun(): void;
-  /** Resolves when the run has started or has been declined, not when it ends. */
+  /**
+   * Resolves when the run has started or has been declined, not when it ends.
+   * Rejects when the device cannot be read or the run cannot be stored.
+   */
   startRun(
     plan: BenchmarkPlan,
     options?: { ignoreWarning?: boolean },
   ): Promise<StartRunOutcome>;
   cancelRun(): void;
+  skipCooldown(): void;
+  /** Stores `unsavedRun`. Rejects when storage fails again. */
   retrySave(): Promise<void>;
 }

@@ -28,8 +28,11 @@ const CONTEXT_ALIGNMENT_TOKENS = 256;
 const ASSUMED_KV_VALUES_PER_TOKEN_PER_FILE_BYTE =
   0.1 / 2048 / KV_BYTES_PER_VALUE.f16;
 
-/** Engine code, thread stacks, graph metadata and the tokenizer. */
-const RUNTIME_BYTES = 16 * BYTES_PER_MEMORY_MB;
+/** Engine code, thread stacks and the compute graph's metadata. */
+const RUNTIME_BYTES = 8 * BYTES_PER_MEMORY_MB;
+
+/** The tokenizer, logits and a short prompt's activations, which grow with the model. */
+const WORKING_BYTES_PER_FILE_BYTE = 0.03;
 
 /** Returns null when `metadata` lacks a dimension of the cache. */
 function countKvValuesPerToken(metadata: ModelMetadata): number | null {
@@ -71,7 +74,9 @@ export function estimateMemory(
   ram: DeviceRam,
 ): MemoryEstimate {
   const estimatedBytes = Math.round(
-    model.sizeBytes + estimateKvCacheBytes(model, loadSettings) + RUNTIME_BYTES,
+    model.sizeBytes * (1 + WORKING_BYTES_PER_FILE_BYTE) +
+      estimateKvCacheBytes(model, loadSettings) +
+      RUNTIME_BYTES,
   );
   return { estimatedBytes, fitLevel: getFitLevel(estimatedBytes, ram) };
 }

@@ -1,0 +1,6 @@
+export * from './fitLabels';
+export * from './modelLabels';
+export * from './ModelStateBadge';
+export * from './TransferStatus';
+export * from './useModelActions';
+export * from './useModelActivity';

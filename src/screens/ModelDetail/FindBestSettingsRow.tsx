@@ -1,0 +1,67 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import { useState } from 'react';
+import { createTuningPlan } from '../../benchmark/plan/createTuningPlan';
+import { useDialogs } from '../../components/dialogs';
+import { IconTile, ListRow, RowGroup } from '../../components/ui';
+import { useAppState } from '../../hooks/useAppState';
+import { useAppStores } from '../../hooks/useAppStores';
+import { useRunLauncher } from '../../hooks/useRunLauncher';
+import type { AppStores } from '../../stores/appStores';
+import type { ModelTarget } from '../../types/model';
+import type { ModelForm } from './useModelForm';
+
+/** Reuses the model's tuning plan, so that repeated use adds no copies to Home. */
+async function getOrCreateTuningPlan(stores: AppStores, model: ModelTarget) {
+  const { device, engineInfo } = stores.device.getState();
+  const { plans, savePlan } = stores.plans.getState();
+  const existingPlan = plans.find(
+    ({ sweep, targetIds }) =>
+      sweep?.parameter === 'backendAndThreadCount' &&
+      targetIds.length === 1 &&
+      targetIds[0] === model.id,
+  );
+  return (
+    existingPlan ?? savePlan(null, createTuningPlan(model, device, engineInfo))
+  );
+}
+
+interface Props {
+  form: ModelForm;
+}
+
+export function FindBestSettingsRow({ form }: Props) {
+  const stores = useAppStores();
+  const dialogs = useDialogs();
+  const { launchPlan } = useRunLauncher();
+  const [isLaunching, setIsLaunching] = useState(false);
+  const hasGpu = useAppState(
+    'device',
+    state => state.engineInfo.gpuUnavailableReason === null,
+  );
+
+  async function launchTuningPlan() {
+    setIsLaunching(true);
+    if (await form.saveChanges()) {
+      const displayName = form.values.displayName.trim();
+      await dialogs.runAction("Couldn't save the plan", async () =>
+        launchPlan(
+          await getOrCreateTuningPlan(stores, { ...form.model, displayName }),
+        ),
+      );
+    }
+    setIsLaunching(false);
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        title="Find best settings"
+        subtitle={`Runs a short benchmark ${hasGpu ? 'on the GPU and ' : ''}at several CPU thread counts.`}
+        leading={<IconTile icon={Gauge} />}
+        hasChevron
+        disabled={isLaunching}
+        onPress={launchTuningPlan}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,117 @@
+import { StyleSheet, View } from 'react-native';
+import { FIT_LABELS, FIT_TONES } from '../../components/models';
+import {
+  AppText,
+  Badge,
+  Banner,
+  Card,
+  DetailRow,
+  Divider,
+  Figure,
+  ProgressBar,
+  Toggle,
+} from '../../components/ui';
+import { BYTES_PER_MEMORY_MB } from '../../constants/units';
+import { useAppState } from '../../hooks/useAppState';
+import { useMemoryEstimator } from '../../hooks/useMemoryEstimator';
+import { getToneColors, SPACE, useColors } from '../../theme';
+import { areLoadSettingsEqual } from '../../types/loadSettings';
+import { formatMemorySize, formatNumber } from '../../utils/formatQuantity';
+import { FIELD_LABELS } from './modelFormSchema';
+import type { ModelForm } from './useModelForm';
+
+const FIT_ADVICE = {
+  fits: '',
+  tight: ' Close other apps, or shorten the context.',
+  tooLarge: ' Shorten the context, or use a smaller quantization.',
+};
+
+interface Props {
+  form: ModelForm;
+}
+
+export function MemoryFitCard({ form }: Props) {
+  const { model, loadSettings, values } = form;
+  const { measuredPeak } = model;
+  const colors = useColors();
+  const estimateMemory = useMemoryEstimator();
+  const freeBytes = useAppState('device', state => state.status.freeRamBytes);
+  const totalBytes = useAppState(
+    'device',
+    state => state.device.totalRamMB * BYTES_PER_MEMORY_MB,
+  );
+  const { estimatedBytes, fitLevel } = estimateMemory(model, loadSettings);
+  const wasKilled = model.memoryKillSettings.some(settings =>
+    areLoadSettingsEqual(settings, loadSettings),
+  );
+  const isBlocked = wasKilled || fitLevel === 'tooLarge';
+  return (
+    <Card>
+      <View style={styles.row}>
+        <Figure
+          label="Estimated use"
+          value={formatMemorySize(estimatedBytes)}
+          unit={`at context ${formatNumber(loadSettings.contextLength)}`}
+          variant="heading"
+        />
+        <View>
+          <Badge label={FIT_LABELS[fitLevel]} tone={FIT_TONES[fitLevel]} />
+        </View>
+      </View>
+      <ProgressBar
+        fraction={estimatedBytes / totalBytes}
+        color={getToneColors(colors, FIT_TONES[fitLevel]).foreground}
+      />
+      <AppText variant="footnote" tone="neutral" isFigure>
+        {`${formatMemorySize(freeBytes)} of ${formatMemorySize(totalBytes)} RAM is free.${FIT_ADVICE[fitLevel]}`}
+      </AppText>
+      {measuredPeak && (
+        <>
+          <Divider />
+          <DetailRow
+            label="Measured peak"
+            value={`${formatNumber(measuredPeak.peakMemoryMB)} MB at context ${formatNumber(measuredPeak.loadSettings.contextLength)}`}
+          />
+        </>
+      )}
+      {wasKilled && (
+        <Banner
+          tone="warning"
+          message="The system closed the app for lack of memory the last time it loaded this model with these settings."
+        />
+      )}
+      {(isBlocked || model.ignoreMemoryLimit || values.ignoreMemoryLimit) && (
+        <>
+          <Divider />
+          <View style={styles.row}>
+            <View style={styles.labels}>
+              <AppText isBold>{FIELD_LABELS.ignoreMemoryLimit}</AppText>
+              <AppText variant="footnote" tone="neutral">
+                Load it even when it should not fit. The system may close the
+                app; finished results are kept.
+              </AppText>
+            </View>
+            <Toggle
+              label={FIELD_LABELS.ignoreMemoryLimit}
+              isOn={values.ignoreMemoryLimit}
+              onChange={ignoreMemoryLimit =>
+                form.editValues({ ignoreMemoryLimit })
+              }
+            />
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.md,
+  },
+  labels: { flex: 1 },
+});

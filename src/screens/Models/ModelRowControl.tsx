@@ -1,0 +1,39 @@
+import { isTransferring, useModelActions } from '../../components/models';
+import { TextButton, Toggle } from '../../components/ui';
+import { useAppState } from '../../hooks/useAppState';
+import type { ModelTarget } from '../../types/model';
+
+interface Props {
+  model: ModelTarget;
+}
+
+/** The one control at the end of a row, which depends on the model's state. */
+export function ModelRowControl({ model }: Props) {
+  const actions = useModelActions(model);
+  const hasGpu = useAppState(
+    'device',
+    state => state.engineInfo.gpuUnavailableReason === null,
+  );
+  if (model.state === 'ready') {
+    return (
+      <Toggle
+        label={`GPU for ${model.displayName}`}
+        caption="GPU"
+        isOn={hasGpu && model.gpuLayers > 0}
+        isDisabled={!hasGpu}
+        onChange={actions.setGpuEnabled}
+      />
+    );
+  }
+  const button = isTransferring(model)
+    ? { label: 'Cancel', onPress: actions.confirmCancellation }
+    : model.state === 'failed'
+      ? { label: 'Retry', onPress: actions.retryTransfer }
+      : { label: 'Remove', onPress: actions.confirmDeletion };
+  return (
+    <TextButton
+      {...button}
+      accessibleLabel={`${button.label} ${model.displayName}`}
+    />
+  );
+}

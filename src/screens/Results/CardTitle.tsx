@@ -1,0 +1,13 @@
+import { AppText } from '../../components/ui';
+
+interface Props {
+  title: string;
+}
+
+export function CardTitle({ title }: Props) {
+  return (
+    <AppText role="heading" variant="overline" tone="neutral">
+      {title}
+    </AppText>
+  );
+}

@@ -1,0 +1,113 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findDifferenceIndex } from '../../benchmark/analysis/outputEvidence';
+import type { RowReport } from '../../benchmark/analysis/rowReports';
+import {
+  OUTPUT_DEFECT_LABELS,
+  STOP_REASON_LABELS,
+} from '../../benchmark/metrics/resultLabels';
+import {
+  AppText,
+  Disclosure,
+  SegmentedControl,
+  SeriesDot,
+} from '../../components/ui';
+import { SPACE, useColors } from '../../theme';
+import type { TargetResult } from '../../types/result';
+import type { TargetSummary } from '../../types/summary';
+import { formatCount, formatNumber } from '../../utils/formatQuantity';
+import { CopyButton } from './CopyButton';
+import { OutputText } from './OutputText';
+
+interface Props {
+  report: RowReport;
+  /** The row's ok results, in repeat order. */
+  results: TargetResult[];
+  isInitiallyExpanded: boolean;
+}
+
+function describeEvidence({ output, okCount }: TargetSummary): string {
+  const difference = output?.firstDifference;
+  const repeatability = difference
+    ? `Repeat ${difference.repeatIndex + 1} differs from character ${formatNumber(difference.characterIndex + 1)}`
+    : `Same in ${okCount} repeats`;
+  return [
+    output?.defect && OUTPUT_DEFECT_LABELS[output.defect],
+    okCount > 1 && repeatability,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function describeEnding({ outputTokens, stopReason }: TargetResult): string {
+  const length = formatCount(outputTokens ?? 0, 'token');
+  return stopReason ? `${length} · ${STOP_REASON_LABELS[stopReason]}` : length;
+}
+
+export function OutputRow({ report, results, isInitiallyExpanded }: Props) {
+  const colors = useColors();
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const { label, row, summary } = report;
+  const [firstResult] = results;
+  const result = results[selectedIndex];
+  if (!firstResult || !result) {
+    return null;
+  }
+  const difference = summary.output?.firstDifference;
+  return (
+    <Disclosure
+      title={`Output · ${label}`}
+      subtitle={describeEvidence(summary)}
+      leading={<SeriesDot seriesIndex={row.seriesIndex} />}
+      trailing={
+        summary.output?.defect && (
+          <TriangleAlert size={18} color={colors.warning} />
+        )
+      }
+      isInitiallyExpanded={isInitiallyExpanded}
+    >
+      {difference && (
+        <SegmentedControl
+          label={`Repeat of ${label}`}
+          role="tab"
+          options={results.map(({ repeatIndex }, index) => ({
+            value: index,
+            label: `#${repeatIndex + 1}`,
+          }))}
+          value={selectedIndex}
+          onChange={setSelectedIndex}
+        />
+      )}
+      <OutputText
+        text={result.outputText}
+        differenceIndex={
+          result === firstResult
+            ? difference?.characterIndex
+            : findDifferenceIndex(firstResult.outputText, result.outputText)
+        }
+      />
+      <View style={styles.footer}>
+        <AppText variant="footnote" tone="neutral" style={styles.ending}>
+          {describeEnding(result)}
+        </AppText>
+        <CopyButton
+          label={`Copy output of ${label}`}
+          text={result.outputText}
+        />
+      </View>
+    </Disclosure>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The copy button's 44 pt touch area overlaps the surrounding padding.
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -SPACE.sm,
+    marginBottom: -SPACE.md,
+    marginRight: -SPACE.md,
+  },
+  ending: { flex: 1 },
+});

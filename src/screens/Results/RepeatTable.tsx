@@ -1,0 +1,67 @@
+import { getBackend } from '../../benchmark/analysis/summarizeRow';
+import {
+  formatMetric,
+  formatMetricWithUnit,
+  formatSpokenMetric,
+} from '../../benchmark/metrics/formatMetric';
+import { METRICS } from '../../benchmark/metrics/metricDefinitions';
+import { BACKEND_LABELS } from '../../benchmark/metrics/resultLabels';
+import { THERMAL_LABELS } from '../../constants/thermalLabels';
+import type { TargetResult } from '../../types/result';
+import { formatDuration } from '../../utils/formatQuantity';
+import { FigureTable, type FigureTableRow } from './FigureTable';
+import { ROW_TIMING_KEYS } from './rowText';
+
+interface Props {
+  /** One row's results, in repeat order. */
+  results: TargetResult[];
+}
+
+const COLUMN_KEYS = [...ROW_TIMING_KEYS, 'tokensPerSec'] as const;
+
+function describeConditions(result: TargetResult): string {
+  const { status, error, thermalStart, thermalEnd, cooldownMs } = result;
+  if (status !== 'ok') {
+    return `${status === 'failed' ? 'Failed' : 'Skipped'}. ${error ?? ''}`;
+  }
+  const thermalLabels = [...new Set([thermalStart, thermalEnd])].flatMap(
+    state => (state ? THERMAL_LABELS[state] : []),
+  );
+  return [
+    BACKEND_LABELS[getBackend(result)],
+    formatMetricWithUnit('outputTokens', result.outputTokens),
+    formatMetricWithUnit('peakMemoryMB', result.peakMemoryMB),
+    thermalLabels.join(' to '),
+    cooldownMs > 0 && `${formatDuration(cooldownMs)} cooldown`,
+    result.isTimingCorrected && 'Timing corrected for late output',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function buildTableRow(result: TargetResult): FigureTableRow {
+  const heading = String(result.repeatIndex + 1);
+  const remark = describeConditions(result);
+  const spokenFigures = COLUMN_KEYS.map(key =>
+    formatSpokenMetric(key, result[key]),
+  );
+  return {
+    heading,
+    cells: COLUMN_KEYS.map(key => formatMetric(key, result[key])),
+    remark,
+    sentence: `Repeat ${heading}: ${spokenFigures.join(', ')}. ${remark}`,
+  };
+}
+
+export function RepeatTable({ results }: Props) {
+  return (
+    <FigureTable
+      title="#"
+      headingFlex={0.35}
+      columnTitles={COLUMN_KEYS.map(
+        key => `${METRICS[key].label}\n${METRICS[key].unit}`,
+      )}
+      rows={results.map(buildTableRow)}
+    />
+  );
+}

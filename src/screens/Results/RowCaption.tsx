@@ -1,0 +1,21 @@
+import { getRowLabel } from '../../benchmark/metrics/resultLabels';
+import { AppText } from '../../components/ui';
+import type { RunRow } from '../../types/run';
+
+interface Props {
+  row: RunRow;
+}
+
+/** A one-line label for narrow cards. Both ends stay, since variants of a model differ in their suffix. */
+export function RowCaption({ row }: Props) {
+  return (
+    <AppText
+      variant="caption"
+      tone="neutral"
+      numberOfLines={1}
+      ellipsizeMode="middle"
+    >
+      {getRowLabel(row)}
+    </AppText>
+  );
+}

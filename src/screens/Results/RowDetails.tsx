@@ -1,0 +1,112 @@
+import { StyleSheet, View } from 'react-native';
+import type { RowReport } from '../../benchmark/analysis/rowReports';
+import {
+  selectCountedResults,
+  selectRowResults,
+} from '../../benchmark/analysis/summarizeRow';
+import { formatMetricWithUnit } from '../../benchmark/metrics/formatMetric';
+import { METRICS } from '../../benchmark/metrics/metricDefinitions';
+import {
+  formatLoadSettings,
+  LOAD_SETTING_LABELS,
+} from '../../benchmark/plan/loadSettingLabels';
+import { DetailRow, Divider } from '../../components/ui';
+import { SPACE } from '../../theme';
+import { loadSettingsSchema } from '../../types/loadSettings';
+import type { TargetResult } from '../../types/result';
+import type { MetricKey } from '../../types/summary';
+import { formatFileSize } from '../../utils/formatQuantity';
+import { ApplySettingsButton } from './ApplySettingsButton';
+import { RepeatTable } from './RepeatTable';
+import { StatisticsTable } from './StatisticsTable';
+
+interface Props {
+  report: RowReport;
+  /** The whole run's results. */
+  results: TargetResult[];
+}
+
+const DETAIL_KEYS: MetricKey[] = [
+  'replyMs',
+  'outputTokens',
+  'decodeTokensPerSec',
+  'engineDecodeTokensPerSec',
+  'promptTokens',
+  'promptTokensPerSec',
+  'enginePromptTokensPerSec',
+];
+
+function listFigures({ summary }: RowReport, firstResult?: TargetResult) {
+  const figures: [string, MetricKey, number | null | undefined][] = [
+    ['First load', 'loadMs', summary.firstLoadMs],
+    ['Later loads', 'loadMs', summary.laterLoadMs],
+    ...DETAIL_KEYS.map((key): (typeof figures)[number] => [
+      METRICS[key].label,
+      key,
+      summary.metrics[key]?.median,
+    ]),
+    [
+      'Memory before load',
+      'peakMemoryMB',
+      firstResult?.memoryDetail?.baselineMB,
+    ],
+    ['GPU buffers', 'peakMemoryMB', firstResult?.memoryDetail?.gpuBufferMB],
+  ];
+  return figures
+    .filter(([, , value]) => typeof value === 'number')
+    .map(([label, key, value]) => ({
+      label,
+      value: formatMetricWithUnit(key, value),
+    }));
+}
+
+function listSettings({ row }: RowReport, firstResult?: TargetResult) {
+  const requested = formatLoadSettings(row.loadSettings);
+  const effective = formatLoadSettings(
+    firstResult?.effectiveSettings ?? row.loadSettings,
+  );
+  const file = [row.fileName, row.quantization, formatFileSize(row.sizeBytes)];
+  return [
+    { label: 'File', value: file.filter(Boolean).join(' · ') },
+    ...loadSettingsSchema.keyof().options.map(key => ({
+      label: LOAD_SETTING_LABELS[key],
+      value:
+        effective[key] === requested[key]
+          ? effective[key]
+          : `${effective[key]} (set to ${requested[key]})`,
+    })),
+  ];
+}
+
+export function RowDetails({ report, results }: Props) {
+  const rowResults = selectRowResults(results, report.summary.rowIndex);
+  const countedResults = selectCountedResults(rowResults);
+  const [firstResult] = countedResults;
+  return (
+    <View style={styles.details}>
+      <RepeatTable results={rowResults} />
+      {countedResults.length > 1 && (
+        <StatisticsTable summary={report.summary} />
+      )}
+      {[listFigures, listSettings].map((listEntries, index) => (
+        <View key={index} style={styles.entries}>
+          <Divider />
+          {listEntries(report, firstResult).map(entry => (
+            <DetailRow key={entry.label} {...entry} />
+          ))}
+        </View>
+      ))}
+      <ApplySettingsButton report={report} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {
+    gap: SPACE.lg,
+    paddingTop: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.lg,
+  },
+  entries: { gap: SPACE.sm },
+});

@@ -1,0 +1,111 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Share from 'lucide-react-native/icons/share';
+import { listRowReports } from '../../benchmark/analysis/rowReports';
+import {
+  Button,
+  EqualColumns,
+  IconButton,
+  LoadingMessage,
+  Screen,
+  ScreenScroll,
+  SplitColumns,
+} from '../../components/ui';
+import type { TargetResult } from '../../types/result';
+import type { BenchmarkRun } from '../../types/run';
+import { formatDateTime } from '../../utils/formatDate';
+import { BestSettingsCard } from './BestSettingsCard';
+import { ConclusionCard } from './ConclusionCard';
+import { ConditionsCard } from './ConditionsCard';
+import { OutputsCard } from './OutputsCard';
+import { RequirementsCard } from './RequirementsCard';
+import { ResourceCards } from './ResourceCards';
+import { SpeedChartCard } from './SpeedChartCard';
+import { TimingCard } from './TimingCard';
+import { UnsavedBanner } from './UnsavedBanner';
+import { useResultActions } from './useResultActions';
+
+interface Props {
+  run: BenchmarkRun;
+  /** null while they are being read. */
+  results: TargetResult[] | null;
+  isUnsaved: boolean;
+  onBack: () => void;
+}
+
+export function RunResults({ run, results, isUnsaved, onBack }: Props) {
+  const actions = useResultActions(run, isUnsaved);
+  const reports = listRowReports(run);
+  const measuredReports = reports.filter(report => report.summary.okCount > 0);
+  const hasMeasurements = measuredReports.length > 0;
+  return (
+    <Screen
+      width={hasMeasurements ? 'wide' : 'form'}
+      title={run.planNameSnapshot}
+      subtitle={`${run.environment.device.modelName} · ${formatDateTime(run.startedAt)}`}
+      onBack={onBack}
+      trailingAction={
+        <IconButton
+          icon={Ellipsis}
+          label="More actions"
+          onPress={actions.showMenu}
+        />
+      }
+      footer={
+        <EqualColumns>
+          <Button
+            label="Export CSV"
+            variant="secondary"
+            icon={Share}
+            isBusy={actions.isExporting}
+            onPress={actions.exportCsv}
+          />
+          <Button
+            label="Run again"
+            icon={RotateCw}
+            onPress={actions.runAgain}
+          />
+        </EqualColumns>
+      }
+    >
+      <ScreenScroll>
+        {isUnsaved && <UnsavedBanner />}
+        <ConclusionCard run={run} />
+        {hasMeasurements ? (
+          <SplitColumns
+            first={
+              <>
+                <TimingCard run={run} reports={reports} results={results} />
+                <ResourceCards reports={measuredReports} />
+                <BestSettingsCard run={run} reports={reports} />
+                <RequirementsCard run={run} reports={measuredReports} />
+              </>
+            }
+            second={
+              <>
+                {results ? (
+                  <>
+                    <OutputsCard reports={measuredReports} results={results} />
+                    <SpeedChartCard
+                      run={run}
+                      reports={measuredReports}
+                      results={results}
+                    />
+                  </>
+                ) : (
+                  <LoadingMessage message="Loading outputs…" />
+                )}
+                <ConditionsCard run={run} />
+              </>
+            }
+          />
+        ) : (
+          <>
+            <TimingCard run={run} reports={reports} results={results} />
+            <ConditionsCard run={run} />
+          </>
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useEffect, useState } from 'react';
+import { useAppState } from '../../hooks/useAppState';
+import { useAppStores } from '../../hooks/useAppStores';
+import type { TargetResult } from '../../types/result';
+import type { BenchmarkRun } from '../../types/run';
+import { getErrorMessage } from '../../utils/errors';
+
+export type RunDetailState =
+  | { status: 'loading' | 'missing' }
+  | { status: 'error'; message: string }
+  /** `results` is null while they are being read. */
+  | { status: 'loaded'; run: BenchmarkRun; results: TargetResult[] | null };
+
+/**
+ * Reads the run record first: it holds every summary, so the figures show
+ * before the outputs and time series, which can be megabytes, are parsed.
+ */
+export function useRunDetail(runId: string) {
+  const { history } = useAppStores();
+  const unsavedRun = useAppState('run', state =>
+    state.unsavedRun?.run.id === runId ? state.unsavedRun : null,
+  );
+  const [storedState, setStoredState] = useState<RunDetailState>({
+    status: 'loading',
+  });
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => {
+    if (unsavedRun) {
+      // Remains on screen after a successful retry, until storage has been read.
+      setStoredState({ status: 'loaded', ...unsavedRun });
+      return undefined;
+    }
+    let isCurrent = true;
+    const update: typeof setStoredState = state =>
+      isCurrent && setStoredState(state);
+
+    async function loadRun() {
+      const run = await history.getState().getRun(runId);
+      if (run) {
+        update(previous =>
+          previous.status === 'loaded' && previous.run.id === runId
+            ? previous
+            : { status: 'loaded', run, results: null },
+        );
+      }
+      const detail = run && (await history.getState().getRunDetail(runId));
+      update(detail ? { status: 'loaded', ...detail } : { status: 'missing' });
+    }
+
+    loadRun().catch(error =>
+      update({ status: 'error', message: getErrorMessage(error) }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [history, runId, unsavedRun, attemptCount]);
+
+  return {
+    state: storedState,
+    isUnsaved: unsavedRun !== null,
+    reload() {
+      setStoredState({ status: 'loading' });
+      setAttemptCount(count => count + 1);
+    },
+  };
+}

@@ -64,13 +64,13 @@ export interface Engine {
   ): Promise<LoadReport>;
   /** Counts the prompt's tokens after the chat template, without evaluating them. */
   countPromptTokens(prompt: string, options: GenerateOptions): Promise<number>;
-  /** Rejects with kind `gpu`, `decode`, `promptTooLong`, `timeout` or `unknown`. */
+  /** Allowed once for each load. Rejects with kind `gpu`, `decode`, `promptTooLong`, `timeout` or `unknown`. */
   generate(
     prompt: string,
     options: GenerateOptions,
     onToken: (text: string) => void,
   ): Promise<GenerationReport>;
-  /** Makes the pending `generate` resolve as cancelled; `onToken` is not called again. */
+  /** Makes the pending `generate` resolve as cancelled; `onToken` is not called again. The report then counts callbacks as tokens. */
   cancel(): void;
   /** Stops any generation, waits for pending work and releases the model. Idempotent. */
   unload(): Promise<void>;

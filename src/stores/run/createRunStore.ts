@@ -23,7 +23,6 @@ export function createRunStore(
       activeRun: null,
       progress: null,
       live: EMPTY_LIVE_FIGURES,
-      latestRunId: null,
       interruptedRun: null,
       unsavedRun: null,
 

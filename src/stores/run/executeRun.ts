@@ -62,10 +62,15 @@ async function measureRun(
 async function finishRun(
   { services, stores, store }: RunDependencies,
   { recorder }: RunSession,
-  ending: RunEnding,
+  requestedEnding: RunEnding,
   isFreeRun: boolean,
 ): Promise<void> {
   const powerEnd = await services.device.getPowerState().catch(() => null);
+  // A cancel that arrives after the last result has nothing left to stop.
+  const ending: RunEnding =
+    requestedEnding.reason === 'cancelled' && recorder.hasAllResults()
+      ? { reason: 'completed' }
+      : requestedEnding;
   const countsTowardFree = isFreeRun && ending.reason === 'completed';
   const environment = { ...recorder.getRun().environment, powerEnd };
   recorder.updateRun({ environment, countsTowardFree });
@@ -134,19 +139,14 @@ export function executeRun(
 
   store.setState({
     activeRun: run,
-    latestRunId: run.id,
     interruptedRun: null,
-    progress: { stage: 'preparing', measurement: null, retryReason: null },
+    progress: { run, stage: 'preparing', measurement: null, retryReason: null },
     live: { ...EMPTY_LIVE_FIGURES, thermalState },
   });
   const session = { services, recorder, reporter, cooldown, signal, startMs };
   superviseRun(dependencies, session, isFreeRun).finally(() => {
     reporter.dispose();
-    store.setState({
-      activeRun: null,
-      progress: null,
-      live: EMPTY_LIVE_FIGURES,
-    });
+    store.setState({ activeRun: null });
     tracker.track('run_finished', {
       status: recorder.getRun().status,
       rowCount: run.rows.length,

@@ -55,9 +55,10 @@ export function createProgressReporter({
       publishFigures.cancel();
       const { thermalState } = store.getState().live;
       const remainingMs = getRemainingMs();
+      const run = recorder.getRun();
       store.setState({
-        activeRun: recorder.getRun(),
-        progress,
+        activeRun: run,
+        progress: { ...progress, run },
         live: { ...EMPTY_LIVE_FIGURES, thermalState, remainingMs, ...figures },
       });
     },

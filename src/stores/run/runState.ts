@@ -19,12 +19,10 @@ export type StartRunOutcome =
 export interface RunState {
   /** Non-null from the start of a run until its last model is released. */
   activeRun: BenchmarkRun | null;
-  /** Non-null exactly while `activeRun` is. */
-  progress: RunProgress | null;
+  /** Outlives `activeRun`, so that the screen keeps its content while it closes. */
+  progress: (RunProgress & { run: BenchmarkRun }) | null;
   /** Changes several times a second; select single fields. */
   live: LiveFigures;
-  /** The run that was started last in this process. */
-  latestRunId: string | null;
   /** The run that the previous process left unfinished. */
   interruptedRun: BenchmarkRun | null;
   /** A finished run whose latest state is not in storage. */

@@ -2,6 +2,8 @@ const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
+  'birpc',
+  'http-link-header',
   'lucide-react-native',
   'uuid',
 ];

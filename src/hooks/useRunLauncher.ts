@@ -45,7 +45,10 @@ export function useRunLauncher(): {
         return navigation.dispatch(state =>
           CommonActions.reset({
             index: 1,
-            routes: [...state.routes.slice(0, 1), { name: 'RunProgress' }],
+            routes: [
+              { name: 'Home', key: state.routes[0]?.key },
+              { name: 'RunProgress' },
+            ],
           }),
         );
       case 'busy':

@@ -2,18 +2,16 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-
-export type PaywallReason = 'run' | 'history' | 'export' | 'unlock';
+import type { PlanContent } from '../types/plan';
+import type { PaywallReason } from '../types/services/billing';
 
 export type RouteParams = {
   Home: undefined;
   AddModel: undefined;
   Models: undefined;
   ModelDetail: { modelId: string };
-  /** Edits `planId`, or starts a new plan from `sourcePlanId`, from `sourceRunId` or from the defaults. */
-  PlanEditor:
-    | { planId?: string; sourcePlanId?: string; sourceRunId?: string }
-    | undefined;
+  /** Edits `planId`, or starts a new plan from `draft` or from the defaults. */
+  PlanEditor: { planId?: string; draft?: PlanContent } | undefined;
   RunProgress: undefined;
   Results: { runId: string };
   History: undefined;

@@ -3,6 +3,7 @@ import type { NumberRange } from '../constants/limits';
 import { formatNumber } from './formatQuantity';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+const AMBIGUOUS_COMMA_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([,.' ]\d{3})+$/;
 
 /**
@@ -25,7 +26,7 @@ export function parseNumberInput(
   return kind === 'decimal' || Number.isInteger(value) ? value : null;
 }
 
-export function describeNumberRange(
+function describeNumberRange(
   range: NumberRange,
   kind: 'integer' | 'decimal',
 ): string {
@@ -34,14 +35,23 @@ export function describeNumberRange(
   return `${kind === 'integer' ? 'a whole number' : 'a number'} from ${formatLimit(range.min)} to ${formatLimit(range.max)}`;
 }
 
-/** Returns a schema from typed text to a number. Its one error message states the range. */
+/** Returns a schema from typed text to a number. An invalid value's message states the range. */
 export function createNumberInputSchema(
   range: NumberRange,
   kind: 'integer' | 'decimal',
 ) {
   const error = `Enter ${describeNumberRange(range, kind)}.`;
+  // "1,200" is 1.2 or 1200, unless the range rules out the larger reading.
+  const isAmbiguous = (text: string) =>
+    kind === 'decimal' &&
+    AMBIGUOUS_COMMA_PATTERN.test(text.trim()) &&
+    Number(text.replace(',', '')) <= range.max;
   return z
     .string()
+    .refine(text => !isAmbiguous(text), {
+      error:
+        'The comma could mark thousands or decimals. Leave it out, or use a point.',
+    })
     .transform(text => parseNumberInput(text, kind))
     .pipe(
       z.number({ error }).min(range.min, { error }).max(range.max, { error }),

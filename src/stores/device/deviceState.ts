@@ -6,5 +6,6 @@ export interface DeviceState {
   device: Device;
   engineInfo: EngineInfo;
   status: DeviceStatus;
+  /** Never rejects: a failed reading keeps the previous status. */
   refreshStatus(): Promise<void>;
 }

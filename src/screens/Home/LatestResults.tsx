@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Gauge from 'lucide-react-native/icons/gauge';
+import { describeConclusion } from '../../benchmark/analysis/describeConclusion';
+import { formatMetricWithUnit } from '../../benchmark/metrics/formatMetric';
+import { IconTile, ListRow, RowGroup, SectionLabel } from '../../components/ui';
+import { useAppState } from '../../hooks/useAppState';
+import type { AppNavigation } from '../../navigation/routes';
+import type { BenchmarkRun } from '../../types/run';
+
+function describeLeaderSpeed(run: BenchmarkRun): string | null {
+  const ranking =
+    run.status === 'completed' ? run.comparison.speedRanking : null;
+  const speed =
+    ranking && run.summaries[ranking.leaderRowIndex]?.metrics.tokensPerSec;
+  return speed ? formatMetricWithUnit('tokensPerSec', speed.median) : null;
+}
+
+/** The latest run, and the latest completed one when that is older, so that a free user's result stays reachable. */
+export function LatestResults() {
+  const navigation = useNavigation<AppNavigation>();
+  const latestRun = useAppState('history', state => state.latestRun);
+  const latestCompletedRun = useAppState(
+    'history',
+    state => state.latestCompletedRun,
+  );
+  const runs = [
+    latestRun?.id === latestCompletedRun?.id ? null : latestRun,
+    latestCompletedRun,
+  ].filter(
+    (run): run is BenchmarkRun => run !== null && run.status !== 'running',
+  );
+  if (runs.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionLabel
+        title={runs.length === 1 ? 'Latest result' : 'Latest results'}
+      />
+      <RowGroup>
+        {runs.map(run => {
+          const { title, tone } = describeConclusion(run);
+          return (
+            <ListRow
+              key={run.id}
+              title={title}
+              subtitle={[run.planNameSnapshot, describeLeaderSpeed(run)]
+                .filter(Boolean)
+                .join(' · ')}
+              leading={
+                <IconTile
+                  icon={
+                    run.status === 'completed' && tone !== 'danger'
+                      ? Gauge
+                      : CircleAlert
+                  }
+                  tone={tone}
+                />
+              }
+              hasChevron
+              onPress={() => navigation.navigate('Results', { runId: run.id })}
+            />
+          );
+        })}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
+import { useCallback } from 'react';
+import {
+  AppText,
+  IconTile,
+  ListRow,
+  RowGroup,
+  SectionLabel,
+} from '../../components/ui';
+import { MAX_TARGET_COUNT } from '../../constants/limits';
+import { useAppState } from '../../hooks/useAppState';
+import type { AppNavigation } from '../../navigation/routes';
+import { TargetRow } from './TargetRow';
+import type { PlanEditor } from './usePlanEditor';
+
+interface Props {
+  editor: PlanEditor;
+}
+
+export function TargetFields({ editor: { form, errors, updateForm } }: Props) {
+  const navigation = useNavigation<AppNavigation>();
+  const { targetIds } = form;
+  // A selected model that is no longer Ready stays listed, so that it can be deselected.
+  const models = useAppState('models', state => state.models).filter(
+    model => model.state === 'ready' || targetIds.includes(model.id),
+  );
+  const toggleTarget = useCallback(
+    (modelId: string) =>
+      updateForm({
+        targetIds: targetIds.includes(modelId)
+          ? targetIds.filter(targetId => targetId !== modelId)
+          : [...targetIds, modelId],
+      }),
+    [targetIds, updateForm],
+  );
+  return (
+    <>
+      <SectionLabel
+        title={`Targets · ${targetIds.length} of ${MAX_TARGET_COUNT}`}
+      />
+      <RowGroup>
+        {models.map(model => {
+          const isSelected = targetIds.includes(model.id);
+          return (
+            <TargetRow
+              key={model.id}
+              model={model}
+              isSelected={isSelected}
+              isDisabled={!isSelected && targetIds.length >= MAX_TARGET_COUNT}
+              onToggle={toggleTarget}
+            />
+          );
+        })}
+        {models.length === 0 && (
+          <ListRow
+            title="No model is ready"
+            subtitle="Add one, then choose it here."
+            leading={<IconTile icon={Download} />}
+            hasChevron
+            onPress={() => navigation.navigate('AddModel')}
+          />
+        )}
+      </RowGroup>
+      {errors.targetIds ? (
+        <AppText role="alert" variant="footnote" tone="danger">
+          {errors.targetIds}
+        </AppText>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { memo } from 'react';
+import { FIT_LABELS, FIT_TONES } from '../../components/models/fitLabels';
+import { Badge, ChoiceRow } from '../../components/ui';
+import { useAppState } from '../../hooks/useAppState';
+import { useMemoryEstimator } from '../../hooks/useMemoryEstimator';
+import type { ModelTarget } from '../../types/model';
+import { formatMemorySize } from '../../utils/formatQuantity';
+
+interface Props {
+  model: ModelTarget;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onToggle: (modelId: string) => void;
+}
+
+/** Memoized, so that typing in another field does not render every model's row. */
+export const TargetRow = memo(function TargetRowContent({
+  model,
+  isSelected,
+  isDisabled,
+  onToggle,
+}: Props) {
+  const hasGpu = useAppState(
+    'device',
+    state => state.engineInfo.gpuUnavailableReason === null,
+  );
+  const { estimatedBytes, fitLevel } = useMemoryEstimator()(model);
+  const backend = hasGpu && model.gpuLayers > 0 ? 'GPU' : 'CPU';
+  const subtitle = [
+    model.quantization,
+    backend,
+    `about ${formatMemorySize(estimatedBytes)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const badge =
+    model.state === 'ready'
+      ? { label: FIT_LABELS[fitLevel], tone: FIT_TONES[fitLevel] }
+      : ({ label: 'Not ready', tone: 'danger' } as const);
+  return (
+    <ChoiceRow
+      role="checkbox"
+      aria-label={`${model.displayName}, ${subtitle}, ${badge.label}`}
+      title={model.displayName}
+      subtitle={subtitle}
+      trailing={<Badge {...badge} />}
+      isSelected={isSelected}
+      disabled={isDisabled}
+      onPress={() => onToggle(model.id)}
+    />
+  );
+});

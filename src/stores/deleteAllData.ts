@@ -26,8 +26,7 @@ export async function deleteAllData(
     await files.deletePath(getExportsDirectory(files));
     // The commit point: after a kill, launch removes the model files that have no record.
     await repositories.deleteAllRecords();
-    run.getState().dismissInterruptedRun();
-    run.getState().discardUnsavedRun();
+    run.setState({ interruptedRun: null, unsavedRun: null });
     await models.getState().deleteAllModels();
     return 'deleted';
   } finally {

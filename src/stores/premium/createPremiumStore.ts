@@ -16,9 +16,23 @@ export function createPremiumStore({
       ({ premium, productId }) => set({ isPremium: premium, productId }),
     );
     let unsubscribeFunctions: (() => void)[] = [];
+    let isDisposed = false;
 
     function refreshEntitlement() {
       cache.refreshEntitlement(() => billing.currentEntitlement());
+    }
+
+    function watchEntitlement() {
+      unsubscribeFunctions = [
+        billing.subscribeToUpdates(refreshEntitlement),
+        // The stores send no update for an expiry, and Google Play none for a refund.
+        lifecycle.subscribe(isForeground => {
+          if (isForeground) {
+            refreshEntitlement();
+          }
+        }),
+      ];
+      refreshEntitlement();
     }
 
     async function syncFreeRun() {
@@ -88,15 +102,9 @@ export function createPremiumStore({
           await cache.markFreeRunUsed();
         }
         await syncFreeRun();
-        unsubscribeFunctions.push(
-          billing.subscribeToUpdates(refreshEntitlement),
-          lifecycle.subscribe(isForeground => {
-            if (isForeground) {
-              refreshEntitlement();
-            }
-          }),
-        );
-        refreshEntitlement();
+        if (!isDisposed) {
+          watchEntitlement();
+        }
       },
 
       async checkRunAllowance() {
@@ -129,8 +137,8 @@ export function createPremiumStore({
       trackPaywallOpened: reason => tracker.track('paywall_opened', { reason }),
 
       dispose() {
+        isDisposed = true;
         unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
-        unsubscribeFunctions = [];
       },
     };
   });

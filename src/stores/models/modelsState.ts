@@ -62,7 +62,7 @@ export interface ModelsState {
   setGpuEnabled(modelId: string, isEnabled: boolean): Promise<void>;
   /** Marks a Ready model Failed. */
   markFileMissing(modelId: string): Promise<void>;
-  /** Stops any work on the model, then removes its files and its record. */
+  /** Removes the record, stops any work on the model and deletes its files. */
   deleteModel(modelId: string): Promise<void>;
   deleteAllModels(): Promise<void>;
   /** Pauses downloads and waits for the import, hash or validation in progress. */

@@ -1,0 +1,69 @@
+import { subscribeToAbort } from '../abortSignal';
+import { ModelError } from '../modelError';
+import { RestartError } from './downloadErrors';
+import type { DownloadServices, DownloadTask } from './downloadTask';
+import { transferChunks } from './transferChunks';
+
+const MAX_RESTART_COUNT = 3;
+
+/** Resolves after `delayMs`, or earlier on abort. */
+async function waitForRetry(
+  delayMs: number,
+  signal: AbortSignal,
+): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribe = () => {};
+  await new Promise<void>(resolve => {
+    timer = setTimeout(resolve, delayMs);
+    unsubscribe = subscribeToAbort(signal, resolve);
+  });
+  clearTimeout(timer);
+  unsubscribe();
+}
+
+/**
+ * Completes `task.partialPath` from its current size, retrying transient
+ * failures. After a rejection the partial file is still a prefix of the version
+ * that `task.saveVersion` received. An abort rejects as a transient failure.
+ */
+export async function downloadModel(
+  services: DownloadServices,
+  task: DownloadTask,
+): Promise<void> {
+  const getOffset = async () =>
+    (await services.files.getFileSize(task.partialPath)) ?? 0;
+  let useRanges = true;
+  let restartCount = 0;
+  let retryCount = 0;
+
+  for (;;) {
+    const offset = await getOffset();
+    try {
+      return await transferChunks(services, task, offset, useRanges);
+    } catch (error) {
+      if (error instanceof RestartError) {
+        restartCount += 1;
+        if (restartCount > MAX_RESTART_COUNT) {
+          throw new ModelError(
+            'invalid',
+            'The server’s answers do not match',
+            'The file may be changing on the server. Try again later.',
+          );
+        }
+        useRanges &&= error.supportsRanges;
+        await services.files.deletePath(task.partialPath);
+        continue;
+      }
+      if (!(error instanceof ModelError) || error.kind !== 'transient') {
+        throw error;
+      }
+      retryCount = (await getOffset()) > offset ? 0 : retryCount;
+      const delayMs = task.timing.retryDelaysMs[retryCount];
+      if (delayMs === undefined || task.signal.aborted) {
+        throw error;
+      }
+      retryCount += 1;
+      await waitForRetry(delayMs, task.signal);
+    }
+  }
+}

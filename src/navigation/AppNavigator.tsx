@@ -9,6 +9,7 @@ import { AddModelScreen } from '../screens/AddModel/AddModelScreen';
 import { CompareScreen } from '../screens/Compare/CompareScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { LegalScreen } from '../screens/Legal/LegalScreen';
 import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
 import { MethodologyScreen } from '../screens/Methodology/MethodologyScreen';
 import { ModelDetailScreen } from '../screens/ModelDetail/ModelDetailScreen';
@@ -58,6 +59,7 @@ export function AppNavigator() {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Methodology" component={MethodologyScreen} />
         <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

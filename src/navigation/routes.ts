@@ -20,6 +20,7 @@ export type RouteParams = {
   Settings: undefined;
   Methodology: undefined;
   Licenses: undefined;
+  Legal: { documentId: 'terms' | 'privacy' };
 };
 
 export type ScreenProps<Name extends keyof RouteParams> =

@@ -1,2 +1,3 @@
 export { DialogProvider, useDialogs } from './DialogProvider';
 export type { DialogOption } from './dialogRequest';
+export type { Dialogs } from './createDialogs';

@@ -44,6 +44,8 @@ export function DialogModal({ request, onClosed }: Props) {
       backdropOpacity={0.6}
       deviceWidth={width}
       deviceHeight={height}
+      useNativeDriver
+      useNativeDriverForBackdrop
       statusBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onAccessibilityEscape={() => choose(null)}

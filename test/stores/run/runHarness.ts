@@ -1,0 +1,125 @@
+import { launchApp } from '../../../src/stores/launchApp';
+import type { RunDetail } from '../../../src/stores/history/historyState';
+import type { ModelTarget } from '../../../src/types/model';
+import type { BenchmarkPlan } from '../../../src/types/plan';
+import { createFakeServices } from '../../fakes/createFakeServices';
+import type { FakeModelScript } from '../../fakes/fakeModelScript';
+import { buildModel, buildPlan } from '../../support/records';
+import { seedRecords } from '../../support/seedRecords';
+
+const MAX_TIMER_COUNT = 200_000;
+
+export interface TargetSetup {
+  model?: Partial<ModelTarget>;
+  script?: Partial<FakeModelScript>;
+}
+
+export interface RunSetup {
+  /** Named A, B, C and so on. */
+  targets?: TargetSetup[];
+  plan?: Partial<BenchmarkPlan>;
+  isPremium?: boolean;
+}
+
+export function installFakeTimers(): void {
+  beforeEach(() => {
+    jest.useFakeTimers();
+  });
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+}
+
+/** Fires fake timers one at a time until `predicate` holds. */
+export async function advanceUntil(predicate: () => boolean): Promise<void> {
+  await jest.advanceTimersByTimeAsync(0);
+  for (let timerCount = 0; !predicate(); timerCount += 1) {
+    if (timerCount === MAX_TIMER_COUNT || jest.getTimerCount() === 0) {
+      throw new Error(`The predicate never held: ${predicate}`);
+    }
+    await jest.advanceTimersToNextTimerAsync();
+  }
+}
+
+/** Launches the real stores over fakes, with Ready models and a plan that targets them all. */
+export async function setUpRun({
+  targets = [{}],
+  plan: planOverrides,
+  isPremium,
+}: RunSetup = {}) {
+  const services = createFakeServices();
+  const { engine } = services;
+  const models = targets.map(({ model: overrides, script = {} }, index) => {
+    const model = buildModel({ displayName: 'ABCDEF'[index], ...overrides });
+    engine.scriptModel(model.localPath, script);
+    return model;
+  });
+  const plan = buildPlan({
+    targetIds: models.map(({ id }) => id),
+    ...planOverrides,
+  });
+  await seedRecords(services, { models, plans: [plan], isPremium });
+  const { stores } = await launchApp(services);
+  const getState = stores.run.getState;
+
+  async function startRun() {
+    const outcome = await getState().startRun(plan, { ignoreWarning: true });
+    expect(outcome).toEqual({ status: 'started' });
+  }
+
+  async function readStoredRun(): Promise<RunDetail> {
+    const detail = await stores.history
+      .getState()
+      .getRunDetail(getState().progress?.run.id ?? '');
+    if (!detail) {
+      throw new Error('The latest run is not in storage');
+    }
+    return detail;
+  }
+
+  async function finishRun() {
+    await advanceUntil(() => getState().activeRun === null);
+    return readStoredRun();
+  }
+
+  return {
+    services,
+    engine,
+    stores,
+    models,
+    plan,
+    getState,
+    startRun,
+    finishRun,
+    readStoredRun,
+    async runPlan() {
+      await startRun();
+      return finishRun();
+    },
+    advanceToStage: (stage: string) =>
+      advanceUntil(() => getState().progress?.stage === stage),
+    advanceToLoad: (loadCount: number) =>
+      advanceUntil(() => engine.loadCalls.length >= loadCount),
+    advanceToToken: (generationCount: number, tokenCount: number) =>
+      advanceUntil(
+        () =>
+          engine.generateCalls.length >= generationCount &&
+          engine.deliveredTokenCount >= tokenCount,
+      ),
+    /** The names of the loaded models in load order, such as "ABBA". */
+    getLoadOrder: () =>
+      engine.loadCalls
+        .map(
+          ({ path }) =>
+            models.find(model => path.endsWith(model.localPath))?.displayName,
+        )
+        .join(''),
+    getModel: (index: number) => stores.models.getState().models[index],
+  };
+}
+
+export type RunHarness = Awaited<ReturnType<typeof setUpRun>>;
+
+export function getStatuses({ results }: RunDetail): string[] {
+  return results.map(result => result.status);
+}

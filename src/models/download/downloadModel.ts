@@ -4,7 +4,7 @@ import { RestartError } from './downloadErrors';
 import type { DownloadServices, DownloadTask } from './downloadTask';
 import { transferChunks } from './transferChunks';
 
-const MAX_RESTART_COUNT = 3;
+const MAX_RANGED_RESTARTS = 2;
 
 /** Resolves after `delayMs`, or earlier on abort. */
 async function waitForRetry(
@@ -42,15 +42,16 @@ export async function downloadModel(
       return await transferChunks(services, task, offset, useRanges);
     } catch (error) {
       if (error instanceof RestartError) {
-        restartCount += 1;
-        if (restartCount > MAX_RESTART_COUNT) {
+        if (!useRanges) {
           throw new ModelError(
             'invalid',
-            'The server’s answers do not match',
-            'The file may be changing on the server. Try again later.',
+            'The server’s answer cannot be used',
+            'It sent only a part of the file. Try again later, or use another link.',
           );
         }
-        useRanges &&= error.supportsRanges;
+        restartCount += 1;
+        // One response cannot mix two versions, so it is the last resort.
+        useRanges = error.supportsRanges && restartCount <= MAX_RANGED_RESTARTS;
         await services.files.deletePath(task.partialPath);
         continue;
       }

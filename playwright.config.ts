@@ -16,6 +16,7 @@ export default defineConfig({
     baseURL: process.env.PREVIEW_ORIGIN,
     viewport: { width: 390, height: 844 },
     colorScheme: 'dark',
+    permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {

@@ -63,7 +63,11 @@ export function createViteConfig(
       sourcemap: true,
       chunkSizeWarningLimit: Infinity,
       reportCompressedSize: false,
-      rolldownOptions: { moduleTypes: MODULE_TYPES },
+      rolldownOptions: {
+        moduleTypes: MODULE_TYPES,
+        // The libraries' "use client" matters only to server components.
+        checks: { moduleLevelDirective: false },
+      },
     },
   };
 }

@@ -1,5 +1,6 @@
 // Entry point of the child process that holds one llama.cpp context.
 import { writeSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { createBirpc } from 'birpc';
 import { loadNodeBinding, type BindingContext } from './nodeBinding';
@@ -12,6 +13,8 @@ import {
 
 /** Accessing `process.stderr` would make the pipe non-blocking, and native writes could be lost. */
 const STDERR_DESCRIPTOR = 2;
+/** Like llama.rn's on Android. The binding's own default is 0 on one physical core. */
+const DEFAULT_THREAD_COUNT = Math.min(4, Math.ceil(availableParallelism() / 2));
 const VOCABULARY_KEYS = ['tokens', 'token_type', 'merges', 'scores'].map(
   name => `tokenizer.ggml.${name}`,
 );
@@ -23,7 +26,7 @@ const functions: WorkerFunctions = {
   getBackendDevices: () => JSON.parse(LlamaContext.getBackendDevicesInfo()),
   readModelInfo: path => LlamaContext.loadModelInfo(path, VOCABULARY_KEYS),
   loadModel(params) {
-    context = new LlamaContext(params);
+    context = new LlamaContext({ n_threads: DEFAULT_THREAD_COUNT, ...params });
     return {
       gpu: context.getUsedDevices().some(name => name !== 'CPU'),
       systemInfo: context.getSystemInfo(),

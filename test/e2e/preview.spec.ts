@@ -1,0 +1,54 @@
+import { expect, openPreview, test } from './support/fixtures';
+
+test('a killed app can write neither records nor files', async ({ page }) => {
+  const written = await page.evaluate(async () => {
+    const killed = window.preview.services;
+    const path = `${killed.files.documentDirectory}/late.txt`;
+    await window.preview.killApp();
+    killed.storage.setMany({ late: 'true' });
+    killed.files.appendText(path, 'late');
+
+    const { storage, files } = window.preview.services;
+    return [await files.getFileSize(path), await storage.getMany(['late'])];
+  });
+  expect(written).toEqual([null, { late: null }]);
+});
+
+test('a reload keeps the models and plans', async ({ page }) => {
+  await page.evaluate(() => window.preview.addSamples(['tiny']));
+  await openPreview(page);
+  await expect(page.getByText('Sample comparison')).toBeVisible();
+  await expect(page.getByText('Ready', { exact: true })).toBeVisible();
+});
+
+test('a reinstall deletes the models and keeps the secure flag', async ({
+  page,
+}) => {
+  const isFlagSet = await page.evaluate(async () => {
+    await window.preview.addSamples(['tiny']);
+    await window.preview.services.secureFlag.setFlag('example');
+    await window.preview.reinstallApp();
+    return window.preview.services.secureFlag.getFlag('example');
+  });
+  await expect(page.getByText('Add a model to start')).toBeVisible();
+  expect(isFlagSet).toBe(true);
+});
+
+test('the host refuses a model path outside the installation', async ({
+  page,
+}) => {
+  const reading = page.evaluate(() => {
+    const { files, inspector } = window.preview.services;
+    return inspector.readMetadata(`${files.documentDirectory}/../../a.gguf`);
+  });
+  await expect(reading).rejects.toThrow('is outside');
+});
+
+test('a wide window shows a panel that controls the app in the phone frame', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await openPreview(page);
+  await page.getByLabel('Thermal state').selectOption({ label: 'serious' });
+  await expect(page.frameLocator('iframe').getByText('Serious')).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Timeline } from '../../benchmark/analysis/buildTimeline';
 import { SPACE } from '../../theme';
-import { formatDuration, formatNumber } from '../../utils/formatQuantity';
+import { formatNumber } from '../../utils/formatQuantity';
 import { AppText } from '../ui';
 import { GRID_FRACTIONS, PLOT_HEIGHT, TimelinePlot } from './TimelinePlot';
 
@@ -41,6 +41,7 @@ function Axis({ max, align }: { max: number; align?: 'right' }) {
 export function TimelineChart({ timeline, label }: Props) {
   const speedAxisMax = getAxisMax(timeline.maxTokensPerSec);
   const memoryAxisMax = getAxisMax(timeline.maxMemoryMB);
+  const seconds = timeline.durationMs / 1000;
   return (
     <View accessible role="img" aria-label={label}>
       <Ends start="tok/s" end="MB" />
@@ -52,7 +53,10 @@ export function TimelineChart({ timeline, label }: Props) {
             speedAxisMax={speedAxisMax}
             memoryAxisMax={memoryAxisMax}
           />
-          <Ends start="0 s" end={formatDuration(timeline.durationMs)} />
+          <Ends
+            start="0 s"
+            end={`${formatNumber(seconds, seconds < 10 ? 1 : 0)} s`}
+          />
         </View>
         <Axis max={memoryAxisMax} />
       </View>

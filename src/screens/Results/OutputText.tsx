@@ -6,13 +6,13 @@ import { formatCount } from '../../utils/formatQuantity';
 
 interface Props {
   text: string;
-  /** The text from this index on is highlighted. */
+  /** The word at this index is highlighted. */
   differenceIndex?: number | null;
 }
 
 /** Laying out a 4,096-token output is slow, so the rest waits for a tap. */
 const PREVIEW_LENGTH = 600;
-const HIGHLIGHT_LENGTH = 24;
+const FIRST_WORD_PATTERN = /^\s*\S{0,24}/u;
 
 /** Moves `index` past the second half of a surrogate pair. */
 function alignToCharacter(text: string, index: number): number {
@@ -26,7 +26,8 @@ export function OutputText({ text, differenceIndex = null }: Props) {
   const markEnd =
     differenceIndex === null
       ? 0
-      : alignToCharacter(text, differenceIndex + HIGHLIGHT_LENGTH);
+      : markStart +
+        (text.slice(markStart).match(FIRST_WORD_PATTERN)?.[0].length ?? 0);
   const previewEnd = alignToCharacter(text, markEnd + PREVIEW_LENGTH);
   const isLong = text.length > previewEnd;
   return (

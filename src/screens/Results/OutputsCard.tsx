@@ -1,9 +1,10 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
+import { StyleSheet } from 'react-native';
 import type { RowReport } from '../../benchmark/analysis/rowReports';
 import { selectRowResults } from '../../benchmark/analysis/summarizeRow';
 import { Banner, Disclosure, RowGroup } from '../../components/ui';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { useColors } from '../../theme';
+import { SPACE, useColors } from '../../theme';
 import type { TargetResult } from '../../types/result';
 import { OutputComparison } from './OutputComparison';
 import { OutputRow } from './OutputRow';
@@ -46,7 +47,13 @@ export function OutputsCard({ reports, results }: Props) {
         {outputs.length > 1 && (
           <Disclosure
             title="Side by side"
-            leading={<Columns2 size={16} color={colors.mutedText} />}
+            leading={
+              <Columns2
+                size={16}
+                color={colors.mutedText}
+                style={styles.icon}
+              />
+            }
           >
             <OutputComparison outputs={outputs} />
           </Disclosure>
@@ -55,3 +62,8 @@ export function OutputsCard({ reports, results }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as a series dot, so that the titles align.
+  icon: { marginHorizontal: -SPACE.xs },
+});

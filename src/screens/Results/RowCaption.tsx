@@ -1,4 +1,3 @@
-import { getRowLabel } from '../../benchmark/metrics/resultLabels';
 import { AppText } from '../../components/ui';
 import type { RunRow } from '../../types/run';
 
@@ -15,7 +14,7 @@ export function RowCaption({ row }: Props) {
       numberOfLines={1}
       ellipsizeMode="middle"
     >
-      {getRowLabel(row)}
+      {[row.sweepLabel, row.targetName].filter(Boolean).join(' · ')}
     </AppText>
   );
 }

@@ -2,6 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import { listRowReports } from '../../benchmark/analysis/rowReports';
+import { FreeRunNote } from '../../components/FreeRunNote';
 import {
   Button,
   EqualColumns,
@@ -52,20 +53,23 @@ export function RunResults({ run, results, isUnsaved, onBack }: Props) {
         />
       }
       footer={
-        <EqualColumns>
-          <Button
-            label="Export CSV"
-            variant="secondary"
-            icon={Share}
-            isBusy={actions.isExporting}
-            onPress={actions.exportCsv}
-          />
-          <Button
-            label="Run again"
-            icon={RotateCw}
-            onPress={actions.runAgain}
-          />
-        </EqualColumns>
+        <>
+          <FreeRunNote />
+          <EqualColumns>
+            <Button
+              label="Export CSV"
+              variant="secondary"
+              icon={Share}
+              isBusy={actions.isExporting}
+              onPress={actions.exportCsv}
+            />
+            <Button
+              label="Run again"
+              icon={RotateCw}
+              onPress={actions.runAgain}
+            />
+          </EqualColumns>
+        </>
       }
     >
       <ScreenScroll>

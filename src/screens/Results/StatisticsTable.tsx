@@ -47,7 +47,7 @@ export function StatisticsTable({ summary }: Props) {
   return (
     <FigureTable
       title="All repeats"
-      headingFlex={1.5}
+      headingFlex={1.6}
       columnTitles={['Median', 'Min', 'Max', 'Spread']}
       rows={ROW_KEYS.flatMap(key => {
         const statistics = summary.metrics[key];

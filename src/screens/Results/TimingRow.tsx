@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import type { RowReport } from '../../benchmark/analysis/rowReports';
 import { OUTPUT_DEFECT_LABELS } from '../../benchmark/metrics/resultLabels';
 import { MetricBar } from '../../components/charts/MetricBar';
-import { AppText, Badge, EqualColumns, Touchable } from '../../components/ui';
-import { getSeriesColor, SPACE, useColors } from '../../theme';
+import { AppText, Badge, Touchable } from '../../components/ui';
+import { getSeriesColor, MIN_TOUCH_SIZE, SPACE, useColors } from '../../theme';
 import type { TargetResult } from '../../types/result';
 import { MetricFigure } from './MetricFigure';
 import { RowDetails } from './RowDetails';
@@ -35,61 +35,66 @@ export function TimingRow({ report, results, scaleMax, isBest }: Props) {
   const backendLabel = getBackendLabel(summary);
   const remarks = listRowRemarks(report);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
+  const toggleDetails = () => setIsExpanded(!isExpanded);
   return (
     <View>
-      <Touchable
-        aria-label={describeRow(report, isBest)}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.row}
-      >
-        <View style={styles.line}>
-          <RowName row={row}>
-            {summary.otherBackendCount > 0 ? (
-              <Badge label="GPU and CPU" tone="warning" />
-            ) : (
-              !row.sweepLabel?.startsWith(backendLabel) && (
-                <Badge label={backendLabel} />
-              )
-            )}
-            {isBest && <Badge label="Best" tone="accent" />}
-            {defect && (
-              <Badge label={OUTPUT_DEFECT_LABELS[defect]} tone="warning" />
-            )}
-          </RowName>
-          <MetricFigure
-            summary={summary}
-            metricKey="tokensPerSec"
-            variant="heading"
-          />
-        </View>
-        <MetricBar
-          value={speed?.median ?? 0}
-          range={speed}
-          scaleMax={scaleMax}
-          color={getSeriesColor(colors, row.seriesIndex)}
-        />
-        <View style={styles.line}>
-          <View style={styles.figures}>
-            <EqualColumns minColumnWidth={64}>
-              {ROW_TIMING_KEYS.map(key => (
-                <MetricFigure
-                  key={key}
-                  summary={summary}
-                  metricKey={key}
-                  hasLabel
-                />
-              ))}
-            </EqualColumns>
+      <View>
+        {/* The whole row takes taps; assistive technology uses the button after it. */}
+        <Touchable
+          role="img"
+          tabIndex={-1}
+          aria-label={describeRow(report, isBest)}
+          onPress={toggleDetails}
+          style={styles.row}
+        >
+          <View style={styles.header}>
+            <RowName row={row}>
+              {summary.otherBackendCount > 0 ? (
+                <Badge label="GPU and CPU" tone="warning" />
+              ) : (
+                !row.sweepLabel?.includes(backendLabel) && (
+                  <Badge label={backendLabel} />
+                )
+              )}
+              {isBest && <Badge label="Best" tone="accent" />}
+              {defect && (
+                <Badge label={OUTPUT_DEFECT_LABELS[defect]} tone="warning" />
+              )}
+            </RowName>
+            <MetricFigure
+              summary={summary}
+              metricKey="tokensPerSec"
+              variant="heading"
+            />
           </View>
+          <MetricBar
+            value={speed?.median ?? 0}
+            range={speed}
+            scaleMax={scaleMax}
+            color={getSeriesColor(colors, row.seriesIndex)}
+          />
+          <View style={styles.figures}>
+            {ROW_TIMING_KEYS.map(key => (
+              <View key={key} style={styles.figure}>
+                <MetricFigure summary={summary} metricKey={key} hasLabel />
+              </View>
+            ))}
+          </View>
+        </Touchable>
+        <Touchable
+          aria-label={`Details of ${report.label}`}
+          aria-expanded={isExpanded}
+          onPress={toggleDetails}
+          style={styles.toggle}
+        >
           <Chevron size={18} color={colors.mutedText} />
-        </View>
-        {remarks.length > 0 && (
-          <AppText variant="footnote" tone="neutral">
-            {remarks.join('\n')}
-          </AppText>
-        )}
-      </Touchable>
+        </Touchable>
+      </View>
+      {remarks.length > 0 && (
+        <AppText variant="footnote" tone="neutral" style={styles.remarks}>
+          {remarks.join('\n')}
+        </AppText>
+      )}
       {isExpanded && <RowDetails report={report} results={results ?? []} />}
     </View>
   );
@@ -101,6 +106,26 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  figures: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.xs,
+    paddingRight: SPACE.xl,
+  },
+  figure: { minWidth: '32%' },
+  toggle: {
+    position: 'absolute',
+    right: SPACE.xs,
+    bottom: SPACE.xs,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  remarks: {
+    marginTop: -SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.md,
+  },
 });

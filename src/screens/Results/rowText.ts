@@ -41,7 +41,7 @@ export function getBackendLabel(summary: TargetSummary): string {
   return BACKEND_LABELS[summary.backend ?? 'cpu'];
 }
 
-/** Returns a measured row as one sentence, followed by its remarks. */
+/** Returns a measured row as one sentence. */
 export function describeRow(report: RowReport, isBest: boolean): string {
   const { label, summary } = report;
   const defect = summary.output?.defect;
@@ -52,6 +52,5 @@ export function describeRow(report: RowReport, isBest: boolean): string {
     isBest && 'best settings',
     defect && OUTPUT_DEFECT_LABELS[defect].toLowerCase(),
   ].filter(Boolean);
-  const sentence = `${label} on the ${getBackendLabel(summary)}: ${clauses.join(', ')}.`;
-  return [sentence, ...listRowRemarks(report)].join(' ');
+  return `${label} on the ${getBackendLabel(summary)}: ${clauses.join(', ')}.`;
 }

@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Braces from 'lucide-react-native/icons/braces';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ExportFormat } from '../../benchmark/export/exportEncoder';
+import { createPlanFromRun } from '../../benchmark/plan/planSources';
 import { useDialogs } from '../../components/dialogs';
 import { useAppState } from '../../hooks/useAppState';
 import { useRunExport } from '../../hooks/useRunExport';
@@ -24,14 +25,14 @@ export function useResultActions(run: BenchmarkRun, isUnsaved: boolean) {
   function openPlanEditor() {
     navigation.navigate(
       'PlanEditor',
-      plan ? { planId: plan.id } : { sourceRunId: run.id },
+      plan ? { planId: plan.id } : { draft: createPlanFromRun(run) },
     );
   }
 
   async function exportRun(format: ExportFormat) {
     // The export reads storage, where an unsaved run is incomplete.
     if (!isUnsaved || (await retrySave())) {
-      await exportRuns({ runIds: [run.id] }, format);
+      exportRuns({ runIds: [run.id] }, format);
     }
   }
 

@@ -4,8 +4,6 @@ import { getModelPath, getPartialPath } from './modelPaths';
 
 /** The picker names its directories with an upper-case UUID on iOS. */
 const PICKER_DIRECTORY_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
-/** iOS keeps interrupted downloads and its own copies of picked files under these names. */
-const SYSTEM_LEFTOVER_PATTERN = /^CFNetworkDownload_|-Inbox$/;
 
 export async function deleteModelFiles(
   files: FileSystem,
@@ -35,9 +33,16 @@ export function deletePickerCopies(files: FileSystem): Promise<void> {
   );
 }
 
-/** Call only while no download or picker is active. */
-export function deleteSystemLeftovers(files: FileSystem): Promise<void> {
+/** Deletes the resume data that iOS keeps. Call only while no request is active. */
+export function deleteInterruptedResponses(files: FileSystem): Promise<void> {
   return deleteLeftovers(files, files.temporaryDirectory, name =>
-    SYSTEM_LEFTOVER_PATTERN.test(name),
+    name.startsWith('CFNetworkDownload_'),
+  );
+}
+
+/** Deletes the copies that iOS makes of picked files. Call only before the picker opens. */
+export function deletePickerInbox(files: FileSystem): Promise<void> {
+  return deleteLeftovers(files, files.temporaryDirectory, name =>
+    name.endsWith('-Inbox'),
   );
 }

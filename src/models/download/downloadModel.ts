@@ -1,25 +1,11 @@
-import { subscribeToAbort } from '../abortSignal';
+import { waitForDuration } from '../../benchmark/runner/waits';
 import { ModelError } from '../modelError';
+import { deleteInterruptedResponses } from '../modelFiles';
 import { RestartError } from './downloadErrors';
 import type { DownloadServices, DownloadTask } from './downloadTask';
 import { transferChunks } from './transferChunks';
 
 const MAX_RANGED_RESTARTS = 2;
-
-/** Resolves after `delayMs`, or earlier on abort. */
-async function waitForRetry(
-  delayMs: number,
-  signal: AbortSignal,
-): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let unsubscribe = () => {};
-  await new Promise<void>(resolve => {
-    timer = setTimeout(resolve, delayMs);
-    unsubscribe = subscribeToAbort(signal, resolve);
-  });
-  clearTimeout(timer);
-  unsubscribe();
-}
 
 /**
  * Completes `task.partialPath` from its current size, retrying transient
@@ -41,6 +27,7 @@ export async function downloadModel(
     try {
       return await transferChunks(services, task, offset, useRanges);
     } catch (error) {
+      await deleteInterruptedResponses(services.files);
       if (error instanceof RestartError) {
         if (!useRanges) {
           throw new ModelError(
@@ -64,7 +51,7 @@ export async function downloadModel(
         throw error;
       }
       retryCount += 1;
-      await waitForRetry(delayMs, task.signal);
+      await waitForDuration(delayMs, task.signal);
     }
   }
 }

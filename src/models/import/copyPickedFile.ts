@@ -6,6 +6,7 @@ import { ModelError, toModelError } from '../modelError';
 import { deletePickerCopies } from '../modelFiles';
 import { getModelsDirectory, getPartialPath } from '../modelPaths';
 import { checkStorageReserve } from '../storageReserve';
+import { deleteInboxCopy, getRequiredBytes } from './inboxCopy';
 
 /** Copies `file` to the partial path of `model`. Only one copy may run at a time. */
 export async function copyPickedFile(
@@ -13,12 +14,13 @@ export async function copyPickedFile(
   file: PickedFile,
   model: ModelTarget,
 ): Promise<void> {
-  await checkStorageReserve(files, file.sizeBytes ?? 0);
-  await files.createDirectory(getModelsDirectory(files));
   try {
+    await checkStorageReserve(files, getRequiredBytes(files, file));
+    await files.createDirectory(getModelsDirectory(files));
     const cachePath = await filePicker.copyToCache(file, model.localPath);
     await files.moveFile(cachePath, getPartialPath(files, model));
   } catch (error) {
+    await deleteInboxCopy(files, file);
     // Android fails to copy an empty file.
     if (file.sizeBytes === 0) {
       assertSupportedHeader(new Uint8Array());

@@ -1,5 +1,9 @@
 import { createModelRecord } from '../../models/createModelRecord';
 import { copyPickedFile } from '../../models/import/copyPickedFile';
+import {
+  deleteInboxCopy,
+  getRequiredBytes,
+} from '../../models/import/inboxCopy';
 import { describeModelError, toModelError } from '../../models/modelError';
 import { assertStorageReserve } from '../../models/storageReserve';
 import type { PickedFile } from '../../types/services/filePicker';
@@ -24,14 +28,15 @@ export async function importFiles(
   context: TransferContext,
   pickedFiles: PickedFile[],
 ): Promise<AddModelOutcome[]> {
+  const { files } = context.services;
   const outcomes: AddModelOutcome[] = [];
   // Read once, because each accepted file starts to use storage at once.
   let freeBytes: number | undefined;
   for (const file of pickedFiles) {
-    const sizeBytes = file.sizeBytes ?? 0;
+    const requiredBytes = getRequiredBytes(files, file);
     try {
-      freeBytes ??= await context.services.files.getFreeBytes();
-      assertStorageReserve(sizeBytes, freeBytes);
+      freeBytes ??= await files.getFreeBytes();
+      assertStorageReserve(requiredBytes, freeBytes);
       const modelId = await context.records.insertModel(models =>
         createModelRecord(
           {
@@ -39,15 +44,16 @@ export async function importFiles(
             sourceUrl: null,
             repoId: null,
             fileName: file.name,
-            sizeBytes,
+            sizeBytes: file.sizeBytes ?? 0,
           },
           models,
         ),
       );
-      freeBytes -= sizeBytes;
+      freeBytes -= requiredBytes;
       startImport(context, modelId, file);
       outcomes.push({ status: 'added', modelId });
     } catch (error) {
+      await deleteInboxCopy(files, file);
       outcomes.push({
         status: 'refused',
         message: describeModelError(toModelError(error)),

@@ -1,9 +1,10 @@
 import { getProgressRatio } from '../../models/download/progressMeter';
 import { ModelError } from '../../models/modelError';
 import {
+  deleteInterruptedResponses,
   deleteLeftovers,
   deletePickerCopies,
-  deleteSystemLeftovers,
+  deletePickerInbox,
 } from '../../models/modelFiles';
 import {
   getModelsDirectory,
@@ -108,7 +109,8 @@ export async function recoverModels({
         !unreadableIds.some(id => name.startsWith(id)),
     ),
     deletePickerCopies(files),
-    deleteSystemLeftovers(files),
+    deletePickerInbox(files),
+    deleteInterruptedResponses(files),
   ]);
 
   const pausedEntries = models

@@ -113,6 +113,19 @@ describe.each(PLATFORMS)('%s', platform => {
     ).toHaveLength(1);
   });
 
+  it('deletes what the OS keeps of a dropped response', async () => {
+    fixture.server.respond = interruptAt(
+      serveModel,
+      FORTY_PERCENT_OFFSET,
+      'drop',
+      1,
+    );
+
+    await fixture.download();
+
+    expect(fixture.listSystemFiles()).toEqual([]);
+  });
+
   it('starts again after a server without ranges drops the connection', async () => {
     fixture.server.respond = interruptAt(
       ignoreRange,

@@ -30,5 +30,5 @@ export function DetailRow({ label, value }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.lg },
   label: { maxWidth: '50%' },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

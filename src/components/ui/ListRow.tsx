@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
-  labels: { flex: 1, gap: 2 },
+  labels: { flex: 1, minWidth: 0, gap: 2 },
   value: { maxWidth: '45%' },
   control: { paddingRight: SPACE.lg },
 });

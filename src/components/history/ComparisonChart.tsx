@@ -28,6 +28,9 @@ export function ComparisonChart({ targets }: Props) {
     target.reports.filter(report => report !== null),
   );
   const scaleMax = getMetricMax(reports, metricKey);
+  const backends = new Set(
+    reports.flatMap(({ summary }) => summary.backend ?? []),
+  );
   return (
     <>
       <SegmentedControl
@@ -49,6 +52,12 @@ export function ComparisonChart({ targets }: Props) {
             scaleMax={scaleMax}
           />
         ))}
+        {metricKey === 'peakMemoryMB' && backends.size > 1 && (
+          <AppText variant="caption" tone="neutral">
+            These ran partly on the GPU and partly on the CPU, whose memory is
+            counted differently.
+          </AppText>
+        )}
       </Card>
     </>
   );

@@ -41,7 +41,11 @@ export function TableRow({ row: { label, cells }, hasChangeColumn }: Props) {
         accessible
         role="group"
         aria-label={`${label}: ${spokenCells.join('; ')}`}
-        label={<AppText variant="footnote">{label}</AppText>}
+        label={
+          <AppText variant="footnote" tone="neutral">
+            {label}
+          </AppText>
+        }
         cells={
           hasChangeColumn ? [...figures, renderChange(onlyChange)] : figures
         }

@@ -42,7 +42,9 @@ export function RunBrowser({ navigation }: Props) {
   const hasSelection = runIds.length > 0;
   const isComparing = isComparableCount(runIds.length);
   const detailRun =
-    pages.runs.find(run => run.id === detailRunId) ?? pages.runs[0];
+    selectedRuns[0] ??
+    pages.runs.find(run => run.id === detailRunId) ??
+    pages.runs[0];
   const detailRuns = isComparing ? selectedRuns : detailRun ? [detailRun] : [];
 
   const openRun = useCallback(

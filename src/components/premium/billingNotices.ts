@@ -35,6 +35,6 @@ export const BILLING_NOTICES: Record<BillingOutcome, BillingNotice | null> = {
     tone: 'neutral',
     icon: Info,
     message:
-      'No purchase to restore. Check that this device uses the store account you bought Premium with.',
+      'No purchase to restore. Check which store account this device uses.',
   },
 };

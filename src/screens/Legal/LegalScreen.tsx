@@ -6,7 +6,7 @@ export function LegalScreen({ navigation, route }: ScreenProps<'Legal'>) {
   const { title, sections } = LEGAL_DOCUMENTS[route.params.documentId];
   return (
     <Screen title={title} onBack={navigation.goBack}>
-      <ScreenScroll>
+      <ScreenScroll isTextOnly>
         {sections.map(section => (
           <Card key={section.title}>
             <AppText role="heading" variant="title">

@@ -35,7 +35,7 @@ function DefinitionList({ section }: Props) {
 export function MethodologyScreen({ navigation }: ScreenProps<'Methodology'>) {
   return (
     <Screen title="How we measure" width="wide" onBack={navigation.goBack}>
-      <ScreenScroll>
+      <ScreenScroll isTextOnly>
         <SplitColumns
           first={<DefinitionList section={FIGURES_SECTION} />}
           second={

@@ -21,7 +21,7 @@ export const FIGURES_SECTION: MethodologySection = {
     {
       term: METRICS.firstTokenMs.label,
       definition:
-        'From the start of generation to the first token. Most of it is the time to read your prompt.',
+        'From sending the prompt to the first token. Most of it is the time the model takes to read the prompt.',
     },
     {
       term: METRICS.generationMs.label,
@@ -81,6 +81,11 @@ export const PROCEDURE_SECTION: MethodologySection = {
       term: 'No interruptions',
       definition:
         'Downloads pause during a run. If you leave the app during a measurement, it is discarded and repeated.',
+    },
+    {
+      term: 'Checked against the engine',
+      definition:
+        "Token times are compared with the engine's own clock. If the app was late to see the first or last token, the measurement is repeated or its timing is corrected. One that can't be trusted is marked failed.",
     },
     {
       term: 'GPU or CPU',

@@ -8,7 +8,7 @@ import type { PaywallReason } from '../../types/services/billing';
 const INTROS: Record<PaywallReason, { title: string; message: string }> = {
   run: {
     title: 'Keep measuring',
-    message: "You've used your free run.\nIts result stays yours.",
+    message: "You've used your free run.",
   },
   history: {
     title: 'See what changed',
@@ -25,35 +25,46 @@ const INTROS: Record<PaywallReason, { title: string; message: string }> = {
 };
 
 const UNVERIFIED_INTRO = {
-  title: "Couldn't check your free run",
+  title: 'Free run not verified',
   message:
     "This device's secure storage didn't answer. Close this screen and try Run again, or unlock Premium.",
 };
 
 interface Props {
   reason: PaywallReason;
+  isCompact: boolean;
 }
 
-export function PaywallIntro({ reason }: Props) {
+export function PaywallIntro({ reason, isCompact }: Props) {
   const isUnverified = useAppState(
     'premium',
     state => state.isFreeRunUnverified,
   );
+  const hasFreeRunResult = useAppState(
+    'history',
+    state => state.overview.freeRunId !== null,
+  );
   const { title, message } =
     reason === 'run' && isUnverified ? UNVERIFIED_INTRO : INTROS[reason];
   return (
-    <View style={styles.intro}>
-      <IconTile icon={Gauge} isLarge />
-      <AppText role="heading" variant="display" align="center">
+    <View style={[styles.intro, !isCompact && styles.padded]}>
+      {!isCompact && <IconTile icon={Gauge} isLarge />}
+      <AppText
+        role="heading"
+        variant={isCompact ? 'heading' : 'display'}
+        align="center"
+      >
         {title}
       </AppText>
       <AppText tone="neutral" align="center">
         {message}
+        {reason === 'run' && hasFreeRunResult && '\nIts result stays yours.'}
       </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  intro: { alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
+  intro: { alignItems: 'center', gap: SPACE.sm },
+  padded: { paddingVertical: SPACE.sm },
 });

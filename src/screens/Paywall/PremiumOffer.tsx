@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   BILLING_NOTICES,
   type BillingNotice,
@@ -22,6 +23,9 @@ import { PaywallIntro } from './PaywallIntro';
 import { ProductOptions } from './ProductOptions';
 import { PurchaseTerms } from './PurchaseTerms';
 import { useProducts } from './useProducts';
+
+/** In a shorter window the prices precede the benefits, so that Unlock is not shown without them. */
+const FULL_LAYOUT_MIN_HEIGHT = 760;
 
 const NO_PRODUCTS_NOTICE: BillingNotice = {
   tone: 'warning',
@@ -57,6 +61,8 @@ export function PremiumOffer({ reason }: Props) {
   const productsNotice = productsResult && getProductsNotice(productsResult);
   const notice = (outcome && BILLING_NOTICES[outcome]) ?? productsNotice;
   const isBusy = activeOperation !== null;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height < FULL_LAYOUT_MIN_HEIGHT * fontScale;
 
   async function runOperation(operation: () => Promise<BillingOutcome | null>) {
     setOutcome(null);
@@ -90,7 +96,7 @@ export function PremiumOffer({ reason }: Props) {
           <Button
             label="Unlock"
             isBusy={activeOperation === 'purchase'}
-            isDisabled={isBusy || !product}
+            isDisabled={isBusy || !product || outcome === 'pending'}
             onPress={() =>
               product && runOperation(() => purchaseProduct(product))
             }
@@ -102,8 +108,8 @@ export function PremiumOffer({ reason }: Props) {
 
   return (
     <PaywallFrame footer={footer}>
-      <PaywallIntro reason={reason} />
-      <BenefitList />
+      <PaywallIntro reason={reason} isCompact={isCompact} />
+      {!isCompact && <BenefitList />}
       {productsResult === null && <LoadingMessage message="Loading prices…" />}
       {product && (
         <ProductOptions
@@ -113,6 +119,7 @@ export function PremiumOffer({ reason }: Props) {
           onSelect={setSelectedProductId}
         />
       )}
+      {isCompact && <BenefitList />}
       <PurchaseTerms products={products} />
     </PaywallFrame>
   );

@@ -14,14 +14,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             <>
               <PremiumSection />
               <PreferencesSection />
-            </>
-          }
-          second={
-            <>
               <StorageSection />
-              <AboutSection />
             </>
           }
+          second={<AboutSection />}
         />
       </ScreenScroll>
     </Screen>

@@ -28,15 +28,22 @@ export function StorageUsageCard({ usage }: Props) {
         </AppText>
       </View>
       <View style={[styles.bar, { backgroundColor: colors.field }]}>
-        {CATEGORIES.map(({ key }, index) => (
-          <View
-            key={key}
-            style={{
-              flexGrow: usage?.[key] ?? 0,
-              backgroundColor: getSeriesColor(colors, index),
-            }}
-          />
-        ))}
+        {CATEGORIES.map(
+          ({ key }, index) =>
+            usage &&
+            usage[key] > 0 && (
+              <View
+                key={key}
+                style={[
+                  styles.segment,
+                  {
+                    width: `${(100 * usage[key]) / (usage.total + usage.free)}%`,
+                    backgroundColor: getSeriesColor(colors, index),
+                  },
+                ]}
+              />
+            ),
+        )}
       </View>
       {CATEGORIES.map(({ key, label }, index) => (
         <View key={key} accessible style={styles.category}>
@@ -66,6 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     overflow: 'hidden',
   },
+  segment: { minWidth: SPACE.xs, flexShrink: 1 },
   category: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   label: { flex: 1 },
 });

@@ -98,6 +98,7 @@ test('explains a pending purchase and unlocks when it is approved', async () => 
   expect(await screen.findByRole('alert')).toHaveTextContent(
     /waiting for approval/,
   );
+  expect(screen.getByRole('button', { name: 'Unlock' })).toBeDisabled();
   billing.approvePendingPurchase();
   expect(await findHeading('Premium is active')).toBeOnTheScreen();
 });
@@ -115,7 +116,7 @@ test('opens after a failed flag read, and names the cause', async () => {
   services.secureFlag.isReadable = false;
   await renderApp(services);
   await pressButton('Run Support reply');
-  expect(await findHeading("Couldn't check your free run")).toBeOnTheScreen();
+  expect(await findHeading('Free run not verified')).toBeOnTheScreen();
 });
 
 test('starts the interrupted run after a purchase, once the Paywall has closed', async () => {

@@ -1,4 +1,5 @@
 import FileInput from 'lucide-react-native/icons/file-input';
+import FolderSearch from 'lucide-react-native/icons/folder-search';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -15,7 +16,7 @@ import { DirectPanel } from './DirectPanel';
 import { HubPanel } from './HubPanel';
 import { buildListingRows } from './listingRows';
 import { ListingRowView } from './ListingRowView';
-import { useLinkForm } from './useLinkForm';
+import { useLinkForm, type LinkForm } from './useLinkForm';
 import { useModelAdder } from './useModelAdder';
 
 const TABS = [
@@ -24,11 +25,33 @@ const TABS = [
   { value: 'import', label: 'Import' },
 ] as const;
 
+const HUB_INTRODUCTION = {
+  icon: FolderSearch,
+  title: 'See what fits first',
+  message:
+    'Paste a link to a repository on a model hub or a mirror to see its GGUF files and which of them fit this device.',
+};
+
+const IMPORT_INTRODUCTION = {
+  icon: FileInput,
+  title: 'Import GGUF files',
+  message:
+    'Choose one or several files. Each is copied into the app and checked; the originals stay as they are.',
+};
+
+function getIntroduction({ tab, listing }: LinkForm) {
+  if (tab === 'import') {
+    return IMPORT_INTRODUCTION;
+  }
+  return tab === 'hub' && listing.status === 'idle' ? HUB_INTRODUCTION : null;
+}
+
 export function AddModelScreen({ navigation }: ScreenProps<'AddModel'>) {
   const stores = useAppStores();
   const adder = useModelAdder();
   const form = useLinkForm(adder.downloadLink);
   const { tab } = form;
+  const introduction = getIntroduction(form);
   const listing =
     tab === 'hub' && form.listing.status === 'loaded' ? form.listing : null;
   const rows = useMemo(
@@ -83,15 +106,7 @@ export function AddModelScreen({ navigation }: ScreenProps<'AddModel'>) {
             {tab === 'direct' && <DirectPanel form={form} />}
           </View>
         }
-        ListEmptyComponent={
-          tab === 'import' ? (
-            <StatusMessage
-              icon={FileInput}
-              title="Import GGUF files"
-              message="Choose one or several files. Each is copied into the app and checked; the originals stay as they are."
-            />
-          ) : null
-        }
+        ListEmptyComponent={introduction && <StatusMessage {...introduction} />}
       />
     </Screen>
   );

@@ -24,7 +24,7 @@ export function DirectPanel({ form }: Props) {
         />
         <ListRow
           title="From your own computer"
-          subtitle="Serve the file on your local network and use a link such as http://192.168.1.20:8000/model.gguf."
+          subtitle="Serve the file on your local network, as in 192.168.1.20:8000/model.gguf."
           leading={<IconTile icon={Laptop} />}
         />
       </RowGroup>

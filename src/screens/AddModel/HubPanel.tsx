@@ -1,6 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {
-  AppText,
   Banner,
   Card,
   LoadingMessage,
@@ -25,12 +24,7 @@ function ListingSummary({ form, matchCount }: Props) {
   const { listing } = form;
   switch (listing.status) {
     case 'idle':
-      return (
-        <AppText variant="footnote" tone="neutral">
-          Paste a link to a repository on a model hub or its mirror. You will
-          see its GGUF files and which of them fit this device.
-        </AppText>
-      );
+      return null;
     case 'loading':
       return <LoadingMessage message="Listing files…" />;
     case 'failed':

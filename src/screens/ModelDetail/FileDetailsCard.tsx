@@ -1,4 +1,6 @@
+import { StyleSheet, View } from 'react-native';
 import { AppText, Card, CodeBox, DetailRow } from '../../components/ui';
+import { SPACE } from '../../theme';
 import type { ModelTarget } from '../../types/model';
 import { redactUrls } from '../../utils/errors';
 import { formatDateTime } from '../../utils/formatDate';
@@ -9,6 +11,17 @@ function formatParameterCount(count: number): string {
   return count >= 1e9
     ? `${formatNumber(count / 1e9, 2)} billion`
     : `${formatNumber(count / 1e6, 1)} million`;
+}
+
+function CodeRow({ label, value }: { label: string; value: string }) {
+  return (
+    <View style={styles.codeRow}>
+      <AppText variant="footnote" tone="neutral">
+        {label}
+      </AppText>
+      <CodeBox>{value}</CodeBox>
+    </View>
+  );
 }
 
 interface Props {
@@ -40,7 +53,7 @@ export function FileDetailsCard({ model }: Props) {
       label: 'Chat template',
       value: metadata && (metadata.hasChatTemplate ? 'Included' : 'None'),
     },
-    { label: 'Source', value: sourceUrl ? redactUrls(sourceUrl) : 'Imported' },
+    { label: 'Source', value: sourceUrl === null && 'Imported' },
     { label: 'Added', value: formatDateTime(model.createdAt) },
   ];
   return (
@@ -48,14 +61,14 @@ export function FileDetailsCard({ model }: Props) {
       {rows.map(({ label, value }) =>
         value ? <DetailRow key={label} label={label} value={value} /> : null,
       )}
-      {sha256 !== null && (
-        <>
-          <AppText variant="footnote" tone="neutral">
-            SHA-256
-          </AppText>
-          <CodeBox>{sha256}</CodeBox>
-        </>
+      {sourceUrl !== null && (
+        <CodeRow label="Source" value={redactUrls(sourceUrl)} />
       )}
+      {sha256 !== null && <CodeRow label="SHA-256" value={sha256} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  codeRow: { gap: SPACE.xs },
+});

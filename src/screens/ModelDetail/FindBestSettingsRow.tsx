@@ -1,5 +1,5 @@
 import Gauge from 'lucide-react-native/icons/gauge';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { createTuningPlan } from '../../benchmark/plan/createTuningPlan';
 import { useDialogs } from '../../components/dialogs';
 import { IconTile, ListRow, RowGroup } from '../../components/ui';
@@ -39,18 +39,19 @@ export function FindBestSettingsRow({ form }: Props) {
     state => state.engineInfo.gpuUnavailableReason === null,
   );
 
-  async function launchTuningPlan() {
-    setIsLaunching(true);
-    if (await form.saveChanges()) {
-      const displayName = form.values.displayName.trim();
-      await dialogs.runAction("Couldn't save the plan", async () =>
-        launchPlan(
-          await getOrCreateTuningPlan(stores, { ...form.model, displayName }),
-        ),
-      );
-    }
+  const launchTuningPlan = useEffectEvent(async () => {
+    await dialogs.runAction("Couldn't save the plan", async () =>
+      launchPlan(await getOrCreateTuningPlan(stores, form.model)),
+    );
     setIsLaunching(false);
-  }
+  });
+
+  // Launching from an effect lets the unsaved-changes guard switch off first.
+  useEffect(() => {
+    if (isLaunching) {
+      launchTuningPlan();
+    }
+  }, [isLaunching]);
 
   return (
     <RowGroup>
@@ -60,7 +61,7 @@ export function FindBestSettingsRow({ form }: Props) {
         leading={<IconTile icon={Gauge} />}
         hasChevron
         disabled={isLaunching}
-        onPress={launchTuningPlan}
+        onPress={async () => setIsLaunching(await form.saveChanges())}
       />
     </RowGroup>
   );

@@ -2,6 +2,7 @@ import {
   FLASH_ATTENTION_LABELS,
   KV_CACHE_TYPE_LABELS,
 } from '../../benchmark/plan/loadSettingLabels';
+import { formatFit } from '../../components/models';
 import {
   Card,
   EqualColumns,
@@ -10,6 +11,10 @@ import {
   TextField,
 } from '../../components/ui';
 import { useAppState } from '../../hooks/useAppState';
+import {
+  useMemoryEstimator,
+  type MemoryEstimator,
+} from '../../hooks/useMemoryEstimator';
 import {
   FLASH_ATTENTION_MODES,
   KV_CACHE_TYPES,
@@ -27,11 +32,19 @@ const FLASH_ATTENTION_OPTIONS = FLASH_ATTENTION_MODES.map(value => ({
   label: FLASH_ATTENTION_LABELS[value],
 }));
 
-function getContextHint({ model, loadSettings }: ModelForm): string {
+/** Repeats the estimate, because the keyboard can push the Memory card out of view. */
+function getContextHint(
+  { model, loadSettings }: ModelForm,
+  estimateMemory: MemoryEstimator,
+): string {
   const trainedLength = model.metadata?.trainedContextLength;
+  const fit =
+    model.state === 'ready'
+      ? ` ${formatFit(estimateMemory(model, loadSettings))}.`
+      : '';
   return trainedLength && loadSettings.contextLength > trainedLength
-    ? `Longer than the ${formatNumber(trainedLength)} tokens it was trained on.`
-    : 'Tokens for the prompt and the output together.';
+    ? `Longer than the ${formatNumber(trainedLength)} tokens it was trained on.${fit}`
+    : `Prompt and output tokens.${fit}`;
 }
 
 interface Props {
@@ -40,6 +53,7 @@ interface Props {
 
 export function LoadSettingsCard({ form }: Props) {
   const { values, errors, editValues } = form;
+  const estimateMemory = useMemoryEstimator();
   const coreCount = useAppState('device', state => state.device.coreCount);
   const hasGpu = useAppState(
     'device',
@@ -58,7 +72,7 @@ export function LoadSettingsCard({ form }: Props) {
     <Card>
       <TextField
         {...getNumberFieldProps('contextLength')}
-        hint={getContextHint(form)}
+        hint={getContextHint(form, estimateMemory)}
       />
       <EqualColumns>
         <TextField

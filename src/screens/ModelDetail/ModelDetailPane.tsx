@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { FreeRunNote } from '../../components/FreeRunNote';
 import { useModelActions } from '../../components/models';
 import {
   Button,
@@ -46,7 +47,12 @@ export function ModelDetailPane({ form }: Props) {
           <LoadSettingsCard form={form} />
         </>
       )}
-      {model.state === 'ready' && <FindBestSettingsRow form={form} />}
+      {model.state === 'ready' && (
+        <>
+          <FindBestSettingsRow form={form} />
+          <FreeRunNote />
+        </>
+      )}
       <SectionLabel title="File" />
       <FileDetailsCard model={model} />
       <Button

@@ -40,7 +40,7 @@ export function ModelListHeader({ models }: Props) {
       </AppText>
       {gpuUnavailableReason !== null && readyModels.length > 0 && (
         <AppText variant="footnote" tone="neutral">
-          {`GPU is off. ${gpuUnavailableReason}`}
+          {gpuUnavailableReason}
         </AppText>
       )}
     </View>

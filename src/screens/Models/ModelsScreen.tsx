@@ -1,7 +1,7 @@
 import Box from 'lucide-react-native/icons/box';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDialogs } from '../../components/dialogs';
 import {
@@ -27,9 +27,15 @@ import { ModelRow } from './ModelRow';
 export function ModelsScreen({ navigation }: ScreenProps<'Models'>) {
   const dialogs = useDialogs();
   const isWide = useIsWideLayout();
-  const models = useAppState('models', state => state.models);
+  const storedModels = useAppState('models', state => state.models);
+  // Newest first, so that a model that was just added is in view.
+  const models = useMemo(() => [...storedModels].reverse(), [storedModels]);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedModel = models.find(({ id }) => id === selectedId) ?? models[0];
+  if (selectedModel && selectedModel.id !== selectedId) {
+    // Pins the default, so that adding a model does not replace one that is being edited.
+    setSelectedId(selectedModel.id);
+  }
   const form = useModelForm(selectedModel);
   const hasEdits = form?.hasUnsavedChanges ?? false;
   useDeviceStatus();
@@ -39,13 +45,13 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>) {
       if (!isWide) {
         navigation.navigate('ModelDetail', { modelId });
       } else if (
-        modelId !== selectedModel?.id &&
+        modelId !== selectedId &&
         (!hasEdits || (await confirmDiscard(dialogs)))
       ) {
         setSelectedId(modelId);
       }
     },
-    [dialogs, hasEdits, isWide, navigation, selectedModel?.id],
+    [dialogs, hasEdits, isWide, navigation, selectedId],
   );
   const openAddModel = () => navigation.navigate('AddModel');
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Timeline } from '../../benchmark/analysis/buildTimeline';
 import { SPACE } from '../../theme';
-import { formatNumber } from '../../utils/formatQuantity';
+import { formatDuration, formatNumber } from '../../utils/formatQuantity';
 import { AppText } from '../ui';
 import { GRID_FRACTIONS, PLOT_HEIGHT, TimelinePlot } from './TimelinePlot';
 
@@ -17,6 +17,14 @@ function getAxisMax(maxValue: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(half));
   const step = Math.max(magnitude / 2, 1);
   return Math.ceil(half / step) * step * 2;
+}
+
+/** Whole minutes are too coarse for an axis under ten minutes. */
+function formatAxisTime(durationMs: number): string {
+  const seconds = durationMs / 1000;
+  return seconds < 600
+    ? `${formatNumber(seconds, seconds < 10 ? 1 : 0)} s`
+    : formatDuration(durationMs);
 }
 
 function Axis({ max, align }: { max: number; align?: 'right' }) {
@@ -41,7 +49,6 @@ function Axis({ max, align }: { max: number; align?: 'right' }) {
 export function TimelineChart({ timeline, label }: Props) {
   const speedAxisMax = getAxisMax(timeline.maxTokensPerSec);
   const memoryAxisMax = getAxisMax(timeline.maxMemoryMB);
-  const seconds = timeline.durationMs / 1000;
   return (
     <View accessible role="img" aria-label={label}>
       <Ends start="tok/s" end="MB" />
@@ -53,10 +60,7 @@ export function TimelineChart({ timeline, label }: Props) {
             speedAxisMax={speedAxisMax}
             memoryAxisMax={memoryAxisMax}
           />
-          <Ends
-            start="0 s"
-            end={`${formatNumber(seconds, seconds < 10 ? 1 : 0)} s`}
-          />
+          <Ends start="0 s" end={formatAxisTime(timeline.durationMs)} />
         </View>
         <Axis max={memoryAxisMax} />
       </View>

@@ -67,11 +67,11 @@ export function TimelinePlot({ timeline, speedAxisMax, memoryAxisMax }: Props) {
             />
           ))}
           <Path
-            d={buildPath(timeline.memoryLine, memoryAxisMax)}
-            fill="none"
+            d={`${buildPath(timeline.memoryLine, memoryAxisMax)}V${getY(0)}H${getX(timeline.memoryLine[0]?.timeMs ?? 0)}Z`}
+            fill={colors.mutedText}
+            fillOpacity={0.12}
             stroke={colors.mutedText}
-            strokeOpacity={0.7}
-            strokeDasharray="2 3"
+            strokeOpacity={0.25}
           />
           {timeline.speedLines.map(({ seriesIndex, points }, index) => (
             <Path

@@ -1,8 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  describeSweepRanking,
-  formatSweepReply,
-} from '../../benchmark/analysis/describeRanking';
+import { describeSweepRanking } from '../../benchmark/analysis/describeRanking';
 import {
   getRowReport,
   type RowReport,
@@ -31,14 +28,12 @@ export function BestSettingsCard({ run, reports }: Props) {
       {sweepRankings.map(ranking => {
         const report = getRowReport(reports, ranking.leaderRowIndex);
         const { title, detail } = describeSweepRanking(ranking, reports);
+        const isDecided = ranking.verdict === 'significant' || !ranking.rival;
         return (
           <View key={ranking.leaderRowIndex} style={styles.target}>
             <RowName row={report.row} />
             <AppText variant="footnote" tone="neutral">
-              {`Replies with ${formatSweepReply(ranking)}. `}
-              {ranking.rival
-                ? `${title}: ${detail}`
-                : 'No other value gave a result to compare.'}
+              {isDecided ? detail : `${title}. ${detail}`}
             </AppText>
             <ApplySettingsButton report={report} />
           </View>

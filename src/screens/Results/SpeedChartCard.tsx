@@ -13,7 +13,7 @@ import { formatSpokenMetric } from '../../benchmark/metrics/formatMetric';
 import { TimelineChart } from '../../components/charts/TimelineChart';
 import { AppText, Badge, Card, SeriesDot } from '../../components/ui';
 import { THERMAL_LABELS, THERMAL_TONES } from '../../constants/thermalLabels';
-import { SPACE } from '../../theme';
+import { SPACE, useColors } from '../../theme';
 import type { TargetResult } from '../../types/result';
 import type { BenchmarkRun } from '../../types/run';
 import { THERMAL_STATES, type ThermalState } from '../../types/thermal';
@@ -45,6 +45,7 @@ function LegendEntry({ mark, label }: { mark: ReactNode; label: string }) {
 }
 
 export function SpeedChartCard({ run, reports, results }: Props) {
+  const colors = useColors();
   const timeline = useMemo(
     () => buildTimeline(run.rows, results),
     [run.rows, results],
@@ -79,9 +80,14 @@ export function SpeedChartCard({ run, reports, results }: Props) {
             label={name}
           />
         ))}
-        <AppText variant="caption" tone="neutral">
-          ··· Memory
-        </AppText>
+        <LegendEntry
+          mark={
+            <View
+              style={[styles.swatch, { backgroundColor: colors.mutedText }]}
+            />
+          }
+          label="Memory"
+        />
         {bandStates.map(state => (
           <Badge
             key={state}
@@ -120,5 +126,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.xs,
   },
+  swatch: { width: 12, height: 8, opacity: 0.4 },
   entryLabel: { flexShrink: 1 },
 });

@@ -17,11 +17,14 @@ export type RunDetailState =
  */
 export function useRunDetail(runId: string) {
   const { history } = useAppStores();
-  const unsavedRun = useAppState('run', state =>
-    state.unsavedRun?.run.id === runId ? state.unsavedRun : null,
+  const unsavedRun = useAppState('run', runState =>
+    runState.unsavedRun?.run.id === runId ? runState.unsavedRun : null,
   );
-  const [storedState, setStoredState] = useState<RunDetailState>({
-    status: 'loading',
+  const [storedState, setStoredState] = useState<RunDetailState>(() => {
+    const { latestRun } = history.getState();
+    return latestRun?.id === runId && !unsavedRun
+      ? { status: 'loaded', run: latestRun, results: null }
+      : { status: 'loading' };
   });
   const [attemptCount, setAttemptCount] = useState(0);
 
@@ -32,8 +35,8 @@ export function useRunDetail(runId: string) {
       return undefined;
     }
     let isCurrent = true;
-    const update: typeof setStoredState = state =>
-      isCurrent && setStoredState(state);
+    const update: typeof setStoredState = nextState =>
+      isCurrent && setStoredState(nextState);
 
     async function loadRun() {
       const run = await history.getState().getRun(runId);
@@ -56,8 +59,11 @@ export function useRunDetail(runId: string) {
     };
   }, [history, runId, unsavedRun, attemptCount]);
 
+  const isStale =
+    storedState.status === 'loaded' && storedState.run.id !== runId;
+  const state: RunDetailState = isStale ? { status: 'loading' } : storedState;
   return {
-    state: storedState,
+    state,
     isUnsaved: unsavedRun !== null,
     reload() {
       setStoredState({ status: 'loading' });

@@ -23,7 +23,7 @@ export function MeasurementCard({ run, progress }: Props) {
       <View accessible style={styles.header}>
         {row && <SeriesDot seriesIndex={row.seriesIndex} />}
         <View style={styles.titles}>
-          <AppText isBold style={styles.name}>
+          <AppText isBold numberOfLines={2} style={styles.name}>
             {row ? getRowLabel(row) : 'Getting ready'}
           </AppText>
           {measurement && (

@@ -10,12 +10,13 @@ import type { RunStage } from '../../benchmark/runner/runProgress';
 import { AppText, TextButton } from '../../components/ui';
 import { THERMAL_LABELS } from '../../constants/thermalLabels';
 import { useAppState } from '../../hooks/useAppState';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { RADIUS, SPACE, useColors } from '../../theme';
 import { LiveOutput } from './LiveOutput';
 
 const OUTPUT_LINE_HEIGHT = 20;
 /** The share of the window's height that the output may take. */
-const OUTPUT_HEIGHT_RATIO = 0.2;
+const OUTPUT_HEIGHT_RATIO = { narrow: 0.2, wide: 0.33 };
 const MIN_OUTPUT_LINE_COUNT = 6;
 
 type WaitingStage = Exclude<RunStage, 'generating'>;
@@ -42,7 +43,7 @@ const WAITING_STAGES: Record<
   cancelling: {
     icon: CircleStop,
     message:
-      "Waiting for the model to be released; a load can't be interrupted. You can leave. Finished measurements are kept.",
+      "Finished measurements are kept. A load can't be interrupted, so stopping may take a moment. You don't have to wait here.",
   },
 };
 
@@ -64,7 +65,7 @@ function WaitingMessage({ stage }: { stage: WaitingStage }) {
       <Icon size={24} color={colors.mutedText} />
       <AppText variant="footnote" tone="neutral" align="center">
         {isCoolingDown && targetState
-          ? `Waiting for the device to cool to ${THERMAL_LABELS[targetState]}, so that every model starts the same.`
+          ? `Waiting up to a minute for the device to cool to ${THERMAL_LABELS[targetState]}, so that every model gets an equal start.`
           : message}
       </AppText>
       {isCoolingDown && <TextButton label="Skip" onPress={skipCooldown} />}
@@ -76,10 +77,12 @@ function WaitingMessage({ stage }: { stage: WaitingStage }) {
 export function StagePanel({ stage }: Props) {
   const colors = useColors();
   const { height, fontScale } = useWindowDimensions();
+  const heightRatio =
+    OUTPUT_HEIGHT_RATIO[useIsWideLayout() ? 'wide' : 'narrow'];
   const lineHeight = OUTPUT_LINE_HEIGHT * fontScale;
   const lineCount = Math.max(
     MIN_OUTPUT_LINE_COUNT,
-    Math.floor((height * OUTPUT_HEIGHT_RATIO) / lineHeight),
+    Math.floor((height * heightRatio) / lineHeight),
   );
   const outputHeight = lineCount * lineHeight;
   return (

@@ -1,5 +1,7 @@
 import throttle from 'lodash.throttle';
 import type { StoreApi } from 'zustand/vanilla';
+import { getRemainingMs } from '../../benchmark/runner/remainingTime';
+import type { TimeEstimate } from '../../benchmark/runner/remainingTime';
 import { EMPTY_LIVE_FIGURES } from '../../benchmark/runner/runProgress';
 import type { LiveFigures } from '../../benchmark/runner/runProgress';
 import type { RunRecorder } from '../../benchmark/runner/runRecorder';
@@ -24,19 +26,16 @@ export function createProgressReporter({
   clock,
   signal,
 }: Dependencies): ProgressReporter & { dispose(): void } {
-  let expectedEndMs: number | null = null;
-
-  function getRemainingMs(): number | null {
-    return expectedEndMs === null
-      ? null
-      : Math.max(0, expectedEndMs - clock.getMonotonicTimeMs());
-  }
+  let timeEstimate: TimeEstimate | null = null;
 
   // Without a trailing call, no render can fall into the next timed interval.
   const publishFigures = throttle(
     (figures: Partial<LiveFigures>) => {
       if (!signal.aborted) {
-        const remainingMs = getRemainingMs();
+        const remainingMs = getRemainingMs(
+          timeEstimate,
+          clock.getMonotonicTimeMs(),
+        );
         store.setState(({ live }) => ({
           live: { ...live, ...figures, remainingMs },
         }));
@@ -54,7 +53,10 @@ export function createProgressReporter({
       }
       publishFigures.cancel();
       const { thermalState } = store.getState().live;
-      const remainingMs = getRemainingMs();
+      const remainingMs = getRemainingMs(
+        timeEstimate,
+        clock.getMonotonicTimeMs(),
+      );
       const run = recorder.getRun();
       store.setState({
         activeRun: run,
@@ -62,9 +64,8 @@ export function createProgressReporter({
         live: { ...EMPTY_LIVE_FIGURES, thermalState, remainingMs, ...figures },
       });
     },
-    setRemainingMs(remainingMs) {
-      expectedEndMs =
-        remainingMs === null ? null : clock.getMonotonicTimeMs() + remainingMs;
+    setTimeEstimate(estimate) {
+      timeEstimate = estimate;
     },
     dispose: () => publishFigures.cancel(),
   };

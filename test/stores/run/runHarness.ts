@@ -1,25 +1,10 @@
+import type { RunStage } from '../../../src/benchmark/runner/runProgress';
 import { launchApp } from '../../../src/stores/launchApp';
 import type { RunDetail } from '../../../src/stores/history/historyState';
-import type { ModelTarget } from '../../../src/types/model';
-import type { BenchmarkPlan } from '../../../src/types/plan';
-import { createFakeServices } from '../../fakes/createFakeServices';
-import type { FakeModelScript } from '../../fakes/fakeModelScript';
-import { buildModel, buildPlan } from '../../support/records';
-import { seedRecords } from '../../support/seedRecords';
+import { seedTargets } from '../../support/seedTargets';
+import type { RunSetup } from '../../support/seedTargets';
 
 const MAX_TIMER_COUNT = 200_000;
-
-export interface TargetSetup {
-  model?: Partial<ModelTarget>;
-  script?: Partial<FakeModelScript>;
-}
-
-export interface RunSetup {
-  /** Named A, B, C and so on. */
-  targets?: TargetSetup[];
-  plan?: Partial<BenchmarkPlan>;
-  isPremium?: boolean;
-}
 
 export function installFakeTimers(): void {
   beforeEach(() => {
@@ -41,24 +26,10 @@ export async function advanceUntil(predicate: () => boolean): Promise<void> {
   }
 }
 
-/** Launches the real stores over fakes, with Ready models and a plan that targets them all. */
-export async function setUpRun({
-  targets = [{}],
-  plan: planOverrides,
-  isPremium,
-}: RunSetup = {}) {
-  const services = createFakeServices();
+/** Launches the real stores over the fakes of `setup`. */
+export async function setUpRun(setup?: RunSetup) {
+  const { services, models, plan } = await seedTargets(setup);
   const { engine } = services;
-  const models = targets.map(({ model: overrides, script = {} }, index) => {
-    const model = buildModel({ displayName: 'ABCDEF'[index], ...overrides });
-    engine.scriptModel(model.localPath, script);
-    return model;
-  });
-  const plan = buildPlan({
-    targetIds: models.map(({ id }) => id),
-    ...planOverrides,
-  });
-  await seedRecords(services, { models, plans: [plan], isPremium });
   const { stores } = await launchApp(services);
   const getState = stores.run.getState;
 
@@ -96,7 +67,7 @@ export async function setUpRun({
       await startRun();
       return finishRun();
     },
-    advanceToStage: (stage: string) =>
+    advanceToStage: (stage: RunStage) =>
       advanceUntil(() => getState().progress?.stage === stage),
     advanceToLoad: (loadCount: number) =>
       advanceUntil(() => engine.loadCalls.length >= loadCount),

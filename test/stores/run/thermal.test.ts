@@ -1,6 +1,6 @@
 import type { ThermalState } from '../../../src/types/thermal';
+import type { RunSetup } from '../../support/seedTargets';
 import { getStatuses, installFakeTimers, setUpRun } from './runHarness';
-import type { RunSetup } from './runHarness';
 
 installFakeTimers();
 

@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { PreviewPage } from './panel/PreviewPage';
 import { createPreviewControls } from './preview/createPreviewControls';
+import { suppressClickAfterDrag } from './preview/suppressClickAfterDrag';
 
 const PANEL_MIN_WIDTH = 1200;
 
@@ -13,6 +14,7 @@ const hasPanel =
 if (hasPanel) {
   root.render(<PreviewPage />);
 } else {
+  suppressClickAfterDrag();
   let launchCount = 0;
   window.preview = await createPreviewControls({
     showApp: services =>

@@ -52,3 +52,18 @@ test('a wide window shows a panel that controls the app in the phone frame', asy
   await page.getByLabel('Thermal state').selectOption({ label: 'serious' });
   await expect(page.frameLocator('iframe').getByText('Serious')).toBeVisible();
 });
+
+test('a mouse drag opens a swipe row without pressing it', async ({ page }) => {
+  await page.evaluate(() => window.preview.addSamples(['tiny']));
+  await page.getByRole('button', { name: 'Manage' }).click();
+  const row = page.getByText('sample-tiny-Q8_0').filter({ visible: true });
+  await row.hover();
+  const { x = 0, y = 0 } = (await row.boundingBox()) ?? {};
+  await page.mouse.move(x + 200, y);
+  await page.mouse.down();
+  await page.mouse.move(x, y, { steps: 15 });
+  await page.mouse.up();
+
+  await page.getByLabel('Delete sample-tiny-Q8_0').click();
+  await expect(page.getByRole('dialog')).toContainText('Delete');
+});

@@ -8,6 +8,7 @@ import { SPACE } from '../../theme';
 import type { TargetResult } from '../../types/result';
 import type { BenchmarkRun } from '../../types/run';
 import { CardTitle } from './CardTitle';
+import { findSharedCpuReason } from './rowText';
 import { TimingRow } from './TimingRow';
 import { UnmeasuredRow } from './UnmeasuredRow';
 
@@ -25,10 +26,11 @@ export function TimingCard({ run, reports, results }: Props) {
   const bestRowIndexes = run.comparison.sweepRankings
     .filter(ranking => ranking.rival)
     .map(ranking => ranking.leaderRowIndex);
+  const sharedCpuReason = findSharedCpuReason(reports);
   return (
     <RowGroup testID="timing-card">
-      <View style={styles.header}>
-        <View style={styles.titles}>
+      <View style={styles.line}>
+        <View style={styles.fill}>
           <CardTitle title="Timing" />
           <AppText isBold>{run.planNameSnapshot}</AppText>
         </View>
@@ -47,21 +49,29 @@ export function TimingCard({ run, reports, results }: Props) {
             report={report}
             results={results}
             scaleMax={scaleMax}
+            isCpuReasonShared={sharedCpuReason !== null}
             isBest={bestRowIndexes.includes(rowIndex)}
           />
         ),
+      )}
+      {sharedCpuReason !== null && (
+        <View style={styles.line}>
+          <AppText variant="footnote" tone="neutral" style={styles.fill}>
+            {sharedCpuReason}
+          </AppText>
+        </View>
       )}
     </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
+  line: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
-  titles: { flex: 1 },
+  fill: { flex: 1 },
 });

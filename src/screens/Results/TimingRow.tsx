@@ -24,16 +24,24 @@ interface Props {
   scaleMax: number;
   /** The best row of its target in a sweep. */
   isBest: boolean;
+  /** The card states the CPU reason once for all rows. */
+  isCpuReasonShared: boolean;
 }
 
-export function TimingRow({ report, results, scaleMax, isBest }: Props) {
+export function TimingRow({
+  report,
+  results,
+  scaleMax,
+  isBest,
+  isCpuReasonShared,
+}: Props) {
   const colors = useColors();
   const [isExpanded, setIsExpanded] = useState(false);
   const { row, summary } = report;
   const speed = summary.metrics.tokensPerSec;
   const defect = summary.output?.defect;
   const backendLabel = getBackendLabel(summary);
-  const remarks = listRowRemarks(report);
+  const remarks = listRowRemarks(report, isCpuReasonShared);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   const toggleDetails = () => setIsExpanded(!isExpanded);
   return (

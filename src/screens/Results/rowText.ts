@@ -13,10 +13,27 @@ export const ROW_TIMING_KEYS = [
   'generationMs',
 ] as const;
 
+/** A row that asked for the CPU needs no explanation. */
+function getCpuReason({ row, summary }: RowReport): string | null {
+  return row.loadSettings.gpuLayers > 0 ? summary.cpuReason : null;
+}
+
+/** Returns the reason why every measured row ran on the CPU, if they have the same one. */
+export function findSharedCpuReason(reports: RowReport[]): string | null {
+  const reasons = new Set(
+    reports.filter(report => report.summary.okCount > 0).map(getCpuReason),
+  );
+  return reasons.size === 1 ? ([...reasons][0] ?? null) : null;
+}
+
 /** Returns the facts that qualify a row's figures. */
-export function listRowRemarks({ row, summary }: RowReport): string[] {
+export function listRowRemarks(
+  report: RowReport,
+  isCpuReasonShared: boolean,
+): string[] {
+  const { summary } = report;
   const { backend, otherBackendCount, failedCount, skippedCount } = summary;
-  const { output, metrics, failure, cpuReason } = summary;
+  const { output, metrics, failure } = summary;
   const otherBackend = BACKEND_LABELS[backend === 'gpu' ? 'cpu' : 'gpu'];
   const outputLength = formatCount(
     Math.round(metrics.outputTokens?.median ?? 0),
@@ -25,8 +42,7 @@ export function listRowRemarks({ row, summary }: RowReport): string[] {
   return [
     otherBackendCount > 0 &&
       `${formatCount(otherBackendCount, 'repeat')} ran on the ${otherBackend}, not counted in these figures.`,
-    // A row that asked for the CPU needs no explanation.
-    row.loadSettings.gpuLayers > 0 && cpuReason,
+    !isCpuReasonShared && getCpuReason(report),
     output?.stopReason === 'endOfText' &&
       `The model ended its reply after ${outputLength}.`,
     output?.stopReason === 'contextFull' &&

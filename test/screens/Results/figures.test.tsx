@@ -10,6 +10,7 @@ import { pressButton } from '../../support/renderApp';
 import { openResults } from './openResults';
 
 const TWO_TARGETS = [buildRepeats([51, 50, 52]), buildRepeats([20, 21, 19])];
+const CPU_FIELDS = { usedGpu: false, cpuReason: 'The GPU is not supported.' };
 
 describe('Results', () => {
   it('starts with the conclusion', async () => {
@@ -55,12 +56,13 @@ describe('Results', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says why a model ran on the CPU', async () => {
-    const cpuReason = 'This device has no supported GPU.';
+  it.each([
+    ['one row', [[CPU_FIELDS], [{}]]],
+    ['every row', [[CPU_FIELDS], [CPU_FIELDS]]],
+  ])('says once why %s ran on the CPU', async (_description, rows) => {
+    await openResults(buildScenario(rows));
 
-    await openResults(buildScenario([[{ usedGpu: false, cpuReason }]]));
-
-    expect(screen.getByText(cpuReason)).toBeOnTheScreen();
+    expect(screen.getAllByText(CPU_FIELDS.cpuReason)).toHaveLength(1);
   });
 
   it('marks a row whose repeats ran on both backends', async () => {

@@ -107,7 +107,7 @@ test('a swipe deletes a run, which stays deleted after a relaunch', async ({
   page,
 }) => {
   await openHistory(page, [1000, 500]);
-  const row = page.getByRole('button', { name: /, Completed\. / }).first();
+  const row = page.getByRole('button', { name: /, Completed, / }).first();
   await row.hover();
   const { x, y, width, height } = (await row.boundingBox())!;
   await page.mouse.down();

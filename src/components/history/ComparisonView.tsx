@@ -8,8 +8,8 @@ import { ComparisonChart } from './ComparisonChart';
 import { DifferenceList } from './DifferenceList';
 import { TargetTable } from './TargetTable';
 
-/** Later tables start collapsed, which keeps a large comparison quick to open. */
-const EXPANDED_TABLE_COUNT = 3;
+/** With more targets only the first table starts expanded, so that the view opens quickly. */
+const MAX_EXPANDED_TABLE_COUNT = 3;
 
 interface Props {
   runs: BenchmarkRun[];
@@ -42,7 +42,10 @@ export function ComparisonView({ runs, isSingleColumn }: Props) {
           key={targetIndex}
           target={target}
           baselineIndex={baselineIndex}
-          isInitiallyExpanded={targetIndex < EXPANDED_TABLE_COUNT}
+          isInitiallyExpanded={
+            targetIndex === 0 ||
+            comparison.targets.length <= MAX_EXPANDED_TABLE_COUNT
+          }
         />
       ))}
       <ChangeLegend />

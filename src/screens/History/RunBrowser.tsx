@@ -80,11 +80,13 @@ export function RunBrowser({ navigation }: Props) {
         />
       }
       footer={
-        <SelectionFooter
-          selectedCount={runIds.length}
-          onCompare={() => navigation.navigate('Compare', { runIds })}
-          onDelete={() => deleteRuns(selectedRuns)}
-        />
+        pages.runs.length > 0 && (
+          <SelectionFooter
+            selectedCount={runIds.length}
+            onCompare={() => navigation.navigate('Compare', { runIds })}
+            onDelete={() => deleteRuns(selectedRuns)}
+          />
+        )
       }
     >
       <View style={styles.panes}>

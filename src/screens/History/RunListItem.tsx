@@ -37,7 +37,7 @@ export const RunListItem = memo(function RunListItemContent({
 }: Props) {
   const colors = useColors();
   const badge = RUN_STATUS_BADGES[run.status];
-  const conclusion = describeConclusion(run).title;
+  const subtitle = `${formatTime(run.startedAt)} · ${describeConclusion(run).title}`;
   const runLabel = `${run.planNameSnapshot}, ${formatDateTime(run.startedAt)}`;
   const deleteRun = () => onDelete([run]);
   const colorStyle = {
@@ -62,7 +62,7 @@ export const RunListItem = memo(function RunListItemContent({
           <SelectionMark isSelected={isSelected} />
         </Touchable>
         <Touchable
-          aria-label={`${runLabel}, ${badge.label}. ${conclusion}`}
+          aria-label={`${run.planNameSnapshot}, ${badge.label}, ${subtitle}`}
           {...(!isActive && createDeleteActionProps(deleteRun))}
           onPress={() => onOpen(run)}
           style={styles.content}
@@ -74,7 +74,7 @@ export const RunListItem = memo(function RunListItemContent({
             <Badge {...badge} />
           </View>
           <AppText variant="footnote" tone="neutral" numberOfLines={2}>
-            {`${formatTime(run.startedAt)} · ${conclusion}`}
+            {subtitle}
           </AppText>
         </Touchable>
       </View>

@@ -4,8 +4,9 @@ import type { RunDetail } from '../../../src/stores/history/historyState';
 import type { TargetResult } from '../../../src/types/result';
 import { FIRST_PLAN, MODEL } from '../../storage/storageHarness';
 import { buildModel, buildRunDetail } from '../../support/records';
+import { setWindowWidth } from '../../support/modelScreens';
 import { pressButton } from '../../support/renderApp';
-import { openHistory, selectRuns, setWindowWidth } from './historyScenario';
+import { openHistory, selectRuns } from './historyScenario';
 
 const BIRCH = buildModel({ displayName: 'Birch 3B' });
 

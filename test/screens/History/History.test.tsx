@@ -8,15 +8,11 @@ import {
   FIRST_PLAN,
   getIdsNewestFirst,
 } from '../../storage/storageHarness';
+import { setWindowWidth } from '../../support/modelScreens';
 import { pressButton } from '../../support/renderApp';
-import {
-  launchWithRuns,
-  openHistory,
-  selectRuns,
-  setWindowWidth,
-} from './historyScenario';
+import { launchWithRuns, openHistory, selectRuns } from './historyScenario';
 
-const RUN_ROW = /, Completed\. /;
+const RUN_ROW = /, Completed, /;
 
 beforeEach(() => setWindowWidth(390));
 
@@ -71,7 +67,7 @@ test('a row states its status and why the run stopped', async () => {
   ]);
   expect(
     await screen.findByRole('button', {
-      name: /^First, .*, Failed\. Stopped early: device too hot$/,
+      name: /^First, Failed, .* · Stopped early: device too hot$/,
     }),
   ).toBeOnTheScreen();
 });

@@ -1,14 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import type { RunDetail } from '../../../src/stores/history/historyState';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { FIRST_PLAN, MODEL } from '../../storage/storageHarness';
 import { pressButton, renderApp } from '../../support/renderApp';
 import { seedRecords } from '../../support/seedRecords';
-
-export function setWindowWidth(width: number): void {
-  Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
-}
 
 /** Launches as a premium user whose only remaining plan is `FIRST_PLAN`. */
 export async function launchWithRuns(runs: RunDetail[]) {

@@ -1,4 +1,5 @@
-import type { Repositories } from '../../src/types/repositories';
+import { launchApp } from '../../src/stores/launchApp';
+import { createFakeServices } from '../fakes/createFakeServices';
 import {
   buildRunAt,
   buildRuns,
@@ -7,11 +8,16 @@ import {
   FIRST_PLAN,
 } from './storageHarness';
 
-type Operation = (repositories: Repositories) => Promise<unknown>;
+type Operation = (
+  harness: ReturnType<typeof createHarness>,
+) => Promise<unknown>;
 
 const OPERATIONS: [string, Operation][] = [
-  ['opening storage', ({ openStorage }) => openStorage()],
-  ['the overview', ({ runs }) => runs.getOverview()],
+  [
+    'launching the app',
+    async ({ storage }) =>
+      (await launchApp({ ...createFakeServices(), storage })).shutdown(),
+  ],
   [
     'the first page',
     ({ runs }) => runs.listRuns({ planId: null, cursor: null, limit: 30 }),

@@ -65,6 +65,7 @@ export function createHarness(initialEntries?: Iterable<[string, string]>) {
   );
   return {
     ...repositories,
+    storage,
     entries: memory.entries,
     corruptKeys,
     traffic,

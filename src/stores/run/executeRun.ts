@@ -101,23 +101,23 @@ async function superviseRun(
   isFreeRun: boolean,
 ): Promise<void> {
   const { services, stores, wakeLock } = dependencies;
-  let measuring: Promise<RunEnding> | null = null;
-  // A load cannot be interrupted, so a cancelled run is stored without waiting for it.
+  const cancellation = waitForAbort(session.signal).then((): RunEnding => ({
+    reason: 'cancelled',
+  }));
+  let measuring = Promise.resolve<RunEnding | null>(null);
   const ending = await wakeLock
     .holdDuring(() => {
-      measuring = measureRun(dependencies, session).catch(describeRunError);
-      return Promise.race([
-        measuring,
-        waitForAbort(session.signal).then((): RunEnding => ({
-          reason: 'cancelled',
-        })),
-      ]);
+      const measured = measureRun(dependencies, session).catch(
+        describeRunError,
+      );
+      measuring = measured;
+      // A load cannot be interrupted, so a cancelled run is stored without waiting for it.
+      return Promise.race([measured, cancellation]);
     })
     .catch(describeRunError);
   await finishRun(dependencies, session, ending, isFreeRun);
-  await measuring;
-  if (ending.reason === 'error') {
-    // The error may have come from `unload`; the run's message already reports it.
+  if ((await measuring)?.reason === 'error') {
+    // The error can be a failed `unload`, which gets one more attempt.
     await services.engine.unload().catch(() => {});
   }
   stores.models.getState().resumeTransfers();

@@ -117,6 +117,16 @@ it('keeps the result whose model could not be released', async () => {
   expect(getStatuses(await runPlan())).toEqual(['ok', 'skipped']);
 });
 
+it('releases the model when the unload after a Cancel fails', async () => {
+  const harness = await setUpRun();
+  failCall(harness.engine, 'unload', 0);
+  await harness.startRun();
+  await harness.advanceToToken(1, 3);
+  harness.getState().cancelRun();
+  await harness.finishRun();
+  expect(harness.engine.isLoaded()).toBe(false);
+});
+
 it('fails the run when the screen cannot be kept awake', async () => {
   const { services, runPlan } = await setUpRun();
   jest.spyOn(services.screenLock, 'setKeepAwake').mockImplementationOnce(() => {

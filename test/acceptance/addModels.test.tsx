@@ -39,7 +39,7 @@ test('check 3: an imported .bin text file is listed as Unsupported', async () =>
 
   expect(
     await screen.findByRole('button', {
-      name: /^notes\.bin, Unsupported, Format not supported/,
+      name: /^notes\.bin, Format not supported, .*Unsupported$/,
     }),
   ).toBeOnTheScreen();
 });

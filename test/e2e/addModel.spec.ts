@@ -1,14 +1,31 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+import { pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const RUN_TIMEOUT_MS = 90_000;
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 function getReadyRow(page: Page) {
   return page.getByRole('button', { name: /^sample-tiny.*, Ready, / });
+}
+
+/** Drags a finger across `row`. Playwright's own touch API only taps. */
+async function swipeLeft(page: Page, row: Locator) {
+  const bounds = (await row.boundingBox())!;
+  const y = bounds.y + bounds.height / 2;
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    x?: number,
+  ) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: x === undefined ? [] : [{ x, y }],
+    });
+  await dispatchTouch('touchStart', 260);
+  for (let x = 245; x >= 80; x -= 15) {
+    await dispatchTouch('touchMove', x);
+  }
+  await dispatchTouch('touchEnd');
 }
 
 async function listRepository(page: Page, repositoryName: string) {
@@ -74,13 +91,8 @@ test('the filter finds the last of 5,000 files', async ({ page }) => {
 test('a swipe reveals Delete, which removes the model', async ({ page }) => {
   await page.evaluate(() => window.preview.addSamples(['tiny']));
   await pressButton(page, 'Manage models');
-  const bounds = await getReadyRow(page).boundingBox();
-  const centerY = bounds!.y + bounds!.height / 2;
 
-  await page.mouse.move(260, centerY);
-  await page.mouse.down();
-  await page.mouse.move(80, centerY, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(page, getReadyRow(page));
   await page.getByLabel(/^Delete sample-tiny/).click();
   await expect(page.getByText(/“Sample comparison”/)).toBeVisible();
   await pressButton(page, 'Delete');

@@ -83,6 +83,8 @@ export function AddModelScreen({ navigation }: ScreenProps<'AddModel'>) {
     >
       <ScreenList
         data={rows}
+        // Clipping, Android's default, takes the focus from the header's text fields.
+        removeClippedSubviews={false}
         keyboardDismissMode="on-drag"
         renderItem={({ item }) => (
           <ListingRowView

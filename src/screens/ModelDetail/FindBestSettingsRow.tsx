@@ -2,8 +2,8 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { createTuningPlan } from '../../benchmark/plan/createTuningPlan';
 import { useDialogs } from '../../components/dialogs';
+import { useHasGpu } from '../../components/models';
 import { IconTile, ListRow, RowGroup } from '../../components/ui';
-import { useAppState } from '../../hooks/useAppState';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useRunLauncher } from '../../hooks/useRunLauncher';
 import type { AppStores } from '../../stores/appStores';
@@ -34,10 +34,7 @@ export function FindBestSettingsRow({ form }: Props) {
   const dialogs = useDialogs();
   const { launchPlan } = useRunLauncher();
   const [isLaunching, setIsLaunching] = useState(false);
-  const hasGpu = useAppState(
-    'device',
-    state => state.engineInfo.gpuUnavailableReason === null,
-  );
+  const hasGpu = useHasGpu();
 
   const launchTuningPlan = useEffectEvent(async () => {
     await dialogs.runAction("Couldn't save the plan", async () =>

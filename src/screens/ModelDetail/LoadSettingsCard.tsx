@@ -2,7 +2,7 @@ import {
   FLASH_ATTENTION_LABELS,
   KV_CACHE_TYPE_LABELS,
 } from '../../benchmark/plan/loadSettingLabels';
-import { formatFit } from '../../components/models';
+import { formatFit, useHasGpu } from '../../components/models';
 import {
   Card,
   EqualColumns,
@@ -55,10 +55,7 @@ export function LoadSettingsCard({ form }: Props) {
   const { values, errors, editValues } = form;
   const estimateMemory = useMemoryEstimator();
   const coreCount = useAppState('device', state => state.device.coreCount);
-  const hasGpu = useAppState(
-    'device',
-    state => state.engineInfo.gpuUnavailableReason === null,
-  );
+  const hasGpu = useHasGpu();
   const getNumberFieldProps = (
     name: 'contextLength' | 'gpuLayers' | 'threadCount',
   ) => ({

@@ -49,8 +49,8 @@ export const ModelRow = memo(function ModelRowContent({
   ).filter(Boolean);
   const spokenParts = [
     model.displayName,
-    formatModelState(model, activity),
     ...lines,
+    formatModelState(model, activity),
     estimate && formatFit(estimate),
   ];
   const borderColor = isSelected ? colors.accent : colors.card;

@@ -1,6 +1,9 @@
-import { isTransferring, useModelActions } from '../../components/models';
+import {
+  isTransferring,
+  useModelActions,
+  useHasGpu,
+} from '../../components/models';
 import { TextButton, Toggle } from '../../components/ui';
-import { useAppState } from '../../hooks/useAppState';
 import type { ModelTarget } from '../../types/model';
 
 interface Props {
@@ -10,10 +13,7 @@ interface Props {
 /** The one control at the end of a row, which depends on the model's state. */
 export function ModelRowControl({ model }: Props) {
   const actions = useModelActions(model);
-  const hasGpu = useAppState(
-    'device',
-    state => state.engineInfo.gpuUnavailableReason === null,
-  );
+  const hasGpu = useHasGpu();
   if (model.state === 'ready') {
     return (
       <Toggle

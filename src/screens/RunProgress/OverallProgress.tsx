@@ -17,10 +17,8 @@ function formatTimeLeft(remainingMs: number | null): string {
   if (remainingMs === null) {
     return '';
   }
-  const stepCount = Math.round(remainingMs / TIME_LEFT_STEP_MS);
-  return stepCount === 0
-    ? 'almost done'
-    : `about ${formatDuration(stepCount * TIME_LEFT_STEP_MS)} left`;
+  const stepCount = Math.floor(remainingMs / TIME_LEFT_STEP_MS) + 1;
+  return `about ${formatDuration(stepCount * TIME_LEFT_STEP_MS)} left`;
 }
 
 export function OverallProgress({ run, isCancelling }: Props) {

@@ -58,6 +58,12 @@ export async function startAppProcess(
       sampleResources: simulated.device.sampleResources,
     }),
     analytics: disableOnKill(persistent.analytics, signal),
+    appearance: {
+      setTheme(theme) {
+        document.documentElement.style.colorScheme =
+          theme === 'system' ? 'light dark' : theme;
+      },
+    },
     appInfo: {
       version,
       buildNumber: '1',

@@ -1,4 +1,4 @@
-import { getErrorMessage } from '../utils/errors';
+import { getErrorCode, getErrorMessage } from '../utils/errors';
 
 /**
  * - `unsupported`, `invalid`: the bytes are unusable and are deleted.
@@ -50,8 +50,9 @@ export function toModelError(
     return error;
   }
   const cause = getErrorMessage(error);
-  const code = error instanceof Error && 'code' in error ? error.code : '';
-  return /ENOSPC|no space left|enough space/i.test(`${code} ${cause}`)
+  return /ENOSPC|no space left|enough space/i.test(
+    `${getErrorCode(error)} ${cause}`,
+  )
     ? new ModelError(
         'recoverable',
         'The storage is full',

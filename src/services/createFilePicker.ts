@@ -1,6 +1,6 @@
 import type * as DocumentPicker from '@react-native-documents/picker';
 import type { FilePicker } from '../types/services/filePicker';
-import { getErrorCode } from './getErrorCode';
+import { getErrorCode } from '../utils/errors';
 
 type PickedDocument = Pick<
   DocumentPicker.DocumentPickerResponse,

@@ -14,7 +14,7 @@ import {
   NativeStoreBilling,
 } from 'inferometer-native';
 import * as Llama from 'llama.rn';
-import { AppState, Platform } from 'react-native';
+import { Appearance, AppState, Platform } from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 import * as Keychain from 'react-native-keychain';
 import Share from 'react-native-share';
@@ -49,6 +49,10 @@ export function createPhoneServices(): AppServices {
       sampleResources: device.sampleResources,
     }),
     analytics: createHttpAnalytics(ANALYTICS_ENDPOINT, fetch),
+    appearance: {
+      setTheme: theme =>
+        Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    },
     appInfo: {
       version: DeviceInfo.getVersion(),
       buildNumber: DeviceInfo.getBuildNumber(),

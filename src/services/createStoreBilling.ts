@@ -1,5 +1,5 @@
 import type { StoreBillingModule, StorePurchase } from 'inferometer-native';
-import { getErrorCode } from './getErrorCode';
+import { getErrorCode } from '../utils/errors';
 import type {
   Billing,
   BillingErrorCode,

@@ -33,6 +33,9 @@ export async function launchApp(services: AppServices): Promise<LaunchedApp> {
   ]);
 
   const preferences = createPreferencesStore(repositories.preferences);
+  preferences.subscribe(state =>
+    services.appearance.setTheme(state.preferences.theme),
+  );
   await preferences.getState().loadPreferences();
 
   const tracker = createEventTracker({

@@ -9,3 +9,10 @@ export function redactUrls(text: string): string {
 export function getErrorMessage(error: unknown): string {
   return redactUrls(error instanceof Error ? error.message : String(error));
 }
+
+/** Returns the `code` of a native module's rejection. */
+export function getErrorCode(error: unknown): unknown {
+  return typeof error === 'object' && error !== null && 'code' in error
+    ? error.code
+    : undefined;
+}

@@ -7,6 +7,7 @@ import { createFakeFilePicker } from './fakeFilePicker';
 import { createFakeHub } from './fakeHub';
 import { createFakeInspector } from './fakeInspector';
 import {
+  createFakeAppearance,
   createFakeClipboard,
   createFakeLifecycle,
   createFakeNetwork,
@@ -22,6 +23,7 @@ export function createFakeServices() {
   const files = createMemoryFileSystem();
   return {
     analytics: createFakeAnalytics(),
+    appearance: createFakeAppearance(),
     appInfo: {
       version: '1.0.0',
       buildNumber: '1',

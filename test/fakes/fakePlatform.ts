@@ -41,6 +41,16 @@ export function createFakeScreenLock() {
   return screenLock;
 }
 
+export function createFakeAppearance() {
+  const appearance = {
+    theme: 'system',
+    setTheme(theme: string) {
+      appearance.theme = theme;
+    },
+  };
+  return appearance;
+}
+
 export function createFakeClipboard() {
   const clipboard = {
     text: '',

@@ -27,7 +27,7 @@ export function StatusMessage({ icon, tone, title, message, children }: Props) {
           {message}
         </AppText>
       </View>
-      {children}
+      {children ? <View style={styles.action}>{children}</View> : null}
     </View>
   );
 }
@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.xxl,
   },
+  action: { minWidth: 180, gap: SPACE.sm },
   text: { maxWidth: 360, gap: SPACE.sm },
 });

@@ -15,11 +15,13 @@ import type {
   ScreenLock,
   SecureFlag,
   ShareSheet,
+  SystemAppearance,
 } from './platform';
 
 /** Everything outside the JavaScript heap. An entry point passes one to `App`. */
 export interface AppServices {
   analytics: Analytics;
+  appearance: SystemAppearance;
   appInfo: AppInfo;
   billing: Billing;
   clipboard: Clipboard;

@@ -1,3 +1,5 @@
+import type { Preferences } from '../preferences';
+
 /** The subset of AsyncStorage that the app uses. Each batch is one transaction. */
 export interface KeyValueStorage {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
@@ -32,6 +34,11 @@ export interface AppLifecycle {
 
 export interface ScreenLock {
   setKeepAwake(isAwake: boolean): void;
+}
+
+export interface SystemAppearance {
+  /** Makes system surfaces, such as the keyboard and the share sheet, follow the app's theme. */
+  setTheme(theme: Preferences['theme']): void;
 }
 
 export interface Clipboard {

@@ -1,3 +1,4 @@
+import type { ModelTarget } from '../types/model';
 import { getErrorCode, getErrorMessage } from '../utils/errors';
 
 /**
@@ -26,6 +27,18 @@ export function createUnsupportedError(reason: string): ModelError {
 
 export function createDamagedFileError(detail: string): ModelError {
   return new ModelError('invalid', 'The file is damaged', detail);
+}
+
+export function createUnloadableFileError(detail: string): ModelError {
+  return new ModelError('invalid', 'The file cannot be loaded', detail);
+}
+
+export function createMissingFileError({ source }: ModelTarget): ModelError {
+  return new ModelError(
+    'invalid',
+    'The model file is missing',
+    source === 'local' ? 'Import it again.' : 'Retry downloads it again.',
+  );
 }
 
 export function createSaveError(cause: unknown): ModelError {

@@ -7,8 +7,9 @@ import { parseMetadata, parseQuantization } from '../gguf/metadata';
 import { assertStandaloneModel } from '../gguf/modelKind';
 import {
   createDamagedFileError,
+  createUnloadableFileError,
   createUnsupportedError,
-  ModelError,
+  type ModelError,
 } from '../modelError';
 import { getModelPath, getPartialPath } from '../modelPaths';
 import { assertUniqueFile } from './duplicates';
@@ -30,9 +31,7 @@ function describeEngineRefusal(log: string): ModelError {
     ? createDamagedFileError(
         'It is incomplete: it ends before its last weights.',
       )
-    : new ModelError(
-        'invalid',
-        'The file cannot be loaded',
+    : createUnloadableFileError(
         'It is damaged or incomplete, or needs a newer engine than this app has.',
       );
 }

@@ -1,6 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { DEFAULT_DOWNLOAD_TIMING } from '../../models/download/downloadTask';
-import { describeModelError, ModelError } from '../../models/modelError';
+import {
+  createMissingFileError,
+  createUnloadableFileError,
+  describeModelError,
+  ModelError,
+} from '../../models/modelError';
+import type { ModelTarget } from '../../types/model';
 import type { StoreContext } from '../storeContext';
 import { addDownload } from './addDownload';
 import { deleteAllModels, deleteModel } from './deleteModels';
@@ -9,7 +15,7 @@ import { createJobScheduler } from './jobScheduler';
 import { saveFailure } from './modelOutcomes';
 import { createModelRecords } from './modelRecords';
 import type { ModelChanges, ModelsState } from './modelsState';
-import { createMissingFileError, recoverModels } from './recoverModels';
+import { recoverModels } from './recoverModels';
 import { retryModel } from './retryModel';
 import type { TransferContext } from './transferContext';
 
@@ -58,6 +64,16 @@ export function createModelsStore(
         .catch(throwWithDetail);
     }
 
+    async function failReadyModel(
+      modelId: string,
+      createError: (model: ModelTarget) => ModelError,
+    ): Promise<void> {
+      const model = records.getModel(modelId);
+      if (model?.state === 'ready') {
+        await saveFailure(context, modelId, createError(model));
+      }
+    }
+
     return {
       models: [],
       activityByModelId: {},
@@ -80,12 +96,10 @@ export function createModelsStore(
           });
         }
       },
-      async markFileMissing(modelId) {
-        const model = records.getModel(modelId);
-        if (model?.state === 'ready') {
-          await saveFailure(context, modelId, createMissingFileError(model));
-        }
-      },
+      markFileMissing: modelId =>
+        failReadyModel(modelId, createMissingFileError),
+      markFileInvalid: (modelId, detail) =>
+        failReadyModel(modelId, () => createUnloadableFileError(detail)),
       deleteModel: modelId =>
         deleteModel(context, modelId).catch(throwWithDetail),
       deleteAllModels: () => deleteAllModels(context).catch(throwWithDetail),

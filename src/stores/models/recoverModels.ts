@@ -1,5 +1,5 @@
 import { getProgressRatio } from '../../models/download/progressMeter';
-import { ModelError } from '../../models/modelError';
+import { createMissingFileError, ModelError } from '../../models/modelError';
 import {
   deleteInterruptedResponses,
   deleteLeftovers,
@@ -14,14 +14,6 @@ import type { ModelTarget } from '../../types/model';
 import type { StoreContext } from '../storeContext';
 import { createFailureChanges, createPausedActivity } from './modelOutcomes';
 import type { ModelsState } from './modelsState';
-
-export function createMissingFileError({ source }: ModelTarget): ModelError {
-  return new ModelError(
-    'invalid',
-    'The model file is missing',
-    source === 'local' ? 'Import it again.' : 'Retry downloads it again.',
-  );
-}
 
 /** Derives the state of a stored record from the files that exist. */
 function recoverModel(

@@ -82,6 +82,17 @@ describe('with a Ready model', () => {
     ]);
   });
 
+  it('fails it, and keeps its file, when the engine refuses the file in a run', async () => {
+    await app.actions.markFileInvalid(modelId, 'A tensor is missing.');
+
+    expect((await launchModelsStore(services)).getModel()).toMatchObject({
+      state: 'failed',
+      errorMessage: 'The file cannot be loaded',
+      errorDetail: 'A tensor is missing.',
+    });
+    expect(services.files.listPaths()).toEqual([modelPath]);
+  });
+
   it('deletes leftover files at launch and nothing else', async () => {
     const keptPaths = [modelPath, '/caches/exports/run.csv', '/tmp/other.tmp'];
     const leftoverPaths = [

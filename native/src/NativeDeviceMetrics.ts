@@ -28,6 +28,8 @@ export interface Spec extends TurboModule {
    */
   getResourceCounters(): ResourceCounters;
   getCoreCount(): number;
+  /** Whether llama.rn offloads to this device's Metal GPU. False on Android. */
+  isMetalSupported(): boolean;
   /** iOS: the headroom below this process's limit. Android: the device's `availMem`. */
   getFreeRamBytes(): Promise<number>;
   /** Resolves null on iOS, on Android 10 and on the first launch. */

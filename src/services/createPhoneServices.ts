@@ -46,6 +46,8 @@ export function createPhoneServices(): AppServices {
   return {
     ...createLlamaServices(Llama, {
       osName: platform,
+      isMetalSupported:
+        platform === 'ios' ? NativeDeviceMetrics.isMetalSupported() : undefined,
       sampleResources: device.sampleResources,
     }),
     analytics: createHttpAnalytics(ANALYTICS_ENDPOINT, fetch),

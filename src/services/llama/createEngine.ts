@@ -10,7 +10,7 @@ import {
   type LoadReport,
 } from '../../types/services/engine';
 import { classifyLoadError } from './classifyLoadError';
-import { readEngineInfo } from './engineInfo';
+import { buildEngineInfo, isUsableGpu } from './engineInfo';
 import {
   startGeneration,
   toEngineError,
@@ -26,13 +26,15 @@ import { createPromptFormatter } from './promptFormatter';
 export interface EngineDependencies {
   /** `Platform.OS`. */
   osName: string;
+  /** iOS only, where llama.rn also lists a GPU that it refuses to use. */
+  isMetalSupported?: boolean;
   sampleResources(): Promise<ResourceSample>;
 }
 
 export function createEngine(
   library: LlamaLibrary,
   nativeLog: NativeLog,
-  { osName, sampleResources }: EngineDependencies,
+  { osName, isMetalSupported, sampleResources }: EngineDependencies,
 ): Engine {
   /** Orders loads and unloads, so that two models are never in memory together. */
   const mutex = new Mutex();
@@ -46,6 +48,21 @@ export function createEngine(
     return model;
   }
 
+  /**
+   * Listing the devices initializes the backends, and `unload` waits for that.
+   * Metal then compiles its shaders, for seconds after an install, so a known
+   * `isMetalSupported` is returned without waiting.
+   */
+  async function detectGpu(): Promise<boolean> {
+    const devices = mutex.runExclusive(() => library.getBackendDevicesInfo());
+    if (isMetalSupported === undefined) {
+      return (await devices).some(isUsableGpu);
+    }
+    // The next load reports the same failure.
+    devices.catch(() => {});
+    return isMetalSupported;
+  }
+
   function loadModel(
     path: string,
     settings: LoadSettings,
@@ -53,11 +70,13 @@ export function createEngine(
     if (model !== null) {
       throw new EngineError('unknown', 'Another model is still loaded.');
     }
+    // llama.rn would leave an unsupported GPU attached, and prompt batches would run on it.
+    const gpuLayers = isMetalSupported === false ? 0 : settings.gpuLayers;
     return nativeLog.capture(async getLogText => {
       const context = await library
-        .initLlama(buildContextParams(path, settings, osName))
+        .initLlama(buildContextParams(path, { ...settings, gpuLayers }, osName))
         .catch(error => {
-          throw classifyLoadError(error, getLogText(), settings.gpuLayers > 0);
+          throw classifyLoadError(error, getLogText(), gpuLayers > 0);
         });
       const report = buildLoadReport(context, getLogText(), settings);
       const formatter = createPromptFormatter(context);
@@ -76,7 +95,7 @@ export function createEngine(
   }
 
   return {
-    getInfo: () => readEngineInfo(library),
+    getInfo: async () => buildEngineInfo(library.BuildInfo, await detectGpu()),
 
     load: (path, contextLength, gpuLayers, options) =>
       mutex.runExclusive(() =>

@@ -3,22 +3,17 @@ import type { BackendDevice, LlamaLibrary } from './llamaLibrary';
 
 export const NO_GPU_REASON = 'This device has no GPU that the engine supports.';
 
-function isUsableGpu({ type, deviceName, metadata }: BackendDevice): boolean {
-  return (
-    (type === 'gpu' || type === 'igpu') &&
-    // Hexagon reports itself as a GPU, and is used only when a load names it.
-    !deviceName.startsWith('HTP') &&
-    metadata?.supportsMTLGPUFamilyApple7 !== false
-  );
+export function isUsableGpu({ type, deviceName }: BackendDevice): boolean {
+  // Hexagon reports itself as a GPU, and is used only when a load names it.
+  return (type === 'gpu' || type === 'igpu') && !deviceName.startsWith('HTP');
 }
 
-export async function readEngineInfo(
-  library: LlamaLibrary,
-): Promise<EngineInfo> {
-  const devices = await library.getBackendDevicesInfo();
-  const { number, commit } = library.BuildInfo;
+export function buildEngineInfo(
+  { number, commit }: LlamaLibrary['BuildInfo'],
+  hasGpu: boolean,
+): EngineInfo {
   return {
     version: `llama.cpp b${number} (${commit})`,
-    gpuUnavailableReason: devices.some(isUsableGpu) ? null : NO_GPU_REASON,
+    gpuUnavailableReason: hasGpu ? null : NO_GPU_REASON,
   };
 }

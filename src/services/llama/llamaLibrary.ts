@@ -61,7 +61,7 @@ export interface ModelContext extends ContextDetails {
 
 export type BackendDevice = Pick<
   NativeBackendDeviceInfo,
-  'type' | 'deviceName' | 'metadata'
+  'type' | 'deviceName'
 >;
 
 /** The exports of llama.rn that the app uses. */

@@ -20,6 +20,7 @@ function createMonitor(
     getSystemName: () => 'iOS',
     getSystemVersion: () => '18.2',
     getTotalMemory: async () => 8_027_734_016,
+    isMetalSupported: () => true,
     isTablet: () => false,
     ...overrides,
   };

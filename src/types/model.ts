@@ -1,17 +1,24 @@
 import { z } from 'zod';
 import { loadSettingsSchema } from './loadSettings';
 
-export const modelMetadataSchema = z.object({
+/** The number of cached values for each token, summed over the layers of each kind. */
+const kvCacheShapeSchema = z.object({
+  /** Layers that keep the whole context. */
+  contextValuesPerToken: z.number(),
+  /** Layers that keep only the last `windowLength` tokens. */
+  windowValuesPerToken: z.number(),
+  windowLength: z.int(),
+});
+export type KvCacheShape = z.infer<typeof kvCacheShapeSchema>;
+
+const modelMetadataSchema = z.object({
   architecture: z.string(),
   parameterCount: z.number().nullable(),
   trainedContextLength: z.int().nullable(),
   layerCount: z.int().nullable(),
-  embeddingLength: z.int().nullable(),
-  headCount: z.int().nullable(),
-  /** The mean over the layers when the file lists one count per layer. */
-  kvHeadCount: z.number().nullable(),
-  keyLength: z.int().nullable(),
-  valueLength: z.int().nullable(),
+  kvCache: kvCacheShapeSchema.nullable(),
+  /** The bytes before the tensor data, nearly all of which are the vocabulary. */
+  headerBytes: z.number(),
   hasChatTemplate: z.boolean(),
 });
 export type ModelMetadata = z.infer<typeof modelMetadataSchema>;

@@ -1,5 +1,5 @@
 import { createUnsupportedError } from '../modelError';
-import { getArchitecture, type GgufPairs } from './metadata';
+import { getArchitecture, type GgufPairs } from './ggufPairs';
 
 const EMBEDDING_ARCHITECTURE_PATTERN = /bert|embed|t5encoder/;
 

@@ -2,8 +2,8 @@ import { BYTES_PER_MEMORY_MB } from '../../constants/units';
 import type { LoadSettings } from '../../types/loadSettings';
 import type {
   FitLevel,
+  KvCacheShape,
   MemoryEstimate,
-  ModelMetadata,
   ModelTarget,
 } from '../../types/model';
 
@@ -24,40 +24,42 @@ const KV_BYTES_PER_VALUE: Record<LoadSettings['kvCacheType'], number> = {
 /** The engine rounds the cache up to a multiple of this many tokens. */
 const CONTEXT_ALIGNMENT_TOKENS = 256;
 
-/** Without metadata: an F16 cache of 2,048 tokens is taken as 10% of the file. */
-const ASSUMED_KV_VALUES_PER_TOKEN_PER_FILE_BYTE =
-  0.1 / 2048 / KV_BYTES_PER_VALUE.f16;
+/** A sliding-window cache also holds one physical batch. */
+const BATCH_TOKENS = 512;
 
-/** Engine code, thread stacks and the compute graph's metadata. */
+/** Engine code, thread stacks and a short prompt's activations. */
 const RUNTIME_BYTES = 8 * BYTES_PER_MEMORY_MB;
 
-/** The tokenizer, logits and a short prompt's activations, which grow with the model. */
-const WORKING_BYTES_PER_FILE_BYTE = 0.03;
+/** The tokenizer's lookup tables are several times the size of the stored vocabulary. */
+const TOKENIZER_BYTES_PER_HEADER_BYTE = 6;
 
-/** Returns null when `metadata` lacks a dimension of the cache. */
-function countKvValuesPerToken(metadata: ModelMetadata): number | null {
-  const { layerCount, embeddingLength, headCount } = metadata;
-  if (!layerCount || !embeddingLength || !headCount) {
-    return null;
-  }
-  const headLength = embeddingLength / headCount;
-  const keyLength = metadata.keyLength ?? headLength;
-  const valueLength = metadata.valueLength ?? headLength;
-  const kvHeadCount = metadata.kvHeadCount ?? headCount;
-  return layerCount * kvHeadCount * (keyLength + valueLength);
+/** Weights grow with the square of a model's width, and the cache only with the width. */
+function guessKvCacheShape(sizeBytes: number): KvCacheShape {
+  return {
+    contextValuesPerToken: Math.sqrt(sizeBytes),
+    windowValuesPerToken: 0,
+    windowLength: 0,
+  };
 }
 
-function estimateKvCacheBytes(
-  { sizeBytes, metadata }: EstimatedModel,
+function alignTokenCount(tokenCount: number): number {
+  return (
+    Math.ceil(tokenCount / CONTEXT_ALIGNMENT_TOKENS) * CONTEXT_ALIGNMENT_TOKENS
+  );
+}
+
+function getKvCacheBytes(
+  shape: KvCacheShape,
   { contextLength, kvCacheType }: LoadSettings,
 ): number {
-  const valuesPerToken =
-    (metadata && countKvValuesPerToken(metadata)) ??
-    sizeBytes * ASSUMED_KV_VALUES_PER_TOKEN_PER_FILE_BYTE;
-  const tokenCount =
-    Math.ceil(contextLength / CONTEXT_ALIGNMENT_TOKENS) *
-    CONTEXT_ALIGNMENT_TOKENS;
-  return tokenCount * valuesPerToken * KV_BYTES_PER_VALUE[kvCacheType];
+  const windowTokens = Math.min(
+    contextLength,
+    shape.windowLength + BATCH_TOKENS,
+  );
+  const valueCount =
+    alignTokenCount(contextLength) * shape.contextValuesPerToken +
+    alignTokenCount(windowTokens) * shape.windowValuesPerToken;
+  return valueCount * KV_BYTES_PER_VALUE[kvCacheType];
 }
 
 function getFitLevel(estimatedBytes: number, ram: DeviceRam): FitLevel {
@@ -69,13 +71,15 @@ function getFitLevel(estimatedBytes: number, ram: DeviceRam): FitLevel {
 
 /** Predicts how much a load and a short generation add to the process's memory. */
 export function estimateMemory(
-  model: EstimatedModel,
+  { sizeBytes, metadata }: EstimatedModel,
   loadSettings: LoadSettings,
   ram: DeviceRam,
 ): MemoryEstimate {
+  const kvCache = metadata?.kvCache ?? guessKvCacheShape(sizeBytes);
   const estimatedBytes = Math.round(
-    model.sizeBytes * (1 + WORKING_BYTES_PER_FILE_BYTE) +
-      estimateKvCacheBytes(model, loadSettings) +
+    sizeBytes +
+      getKvCacheBytes(kvCache, loadSettings) +
+      (metadata?.headerBytes ?? 0) * TOKENIZER_BYTES_PER_HEADER_BYTE +
       RUNTIME_BYTES,
   );
   return { estimatedBytes, fitLevel: getFitLevel(estimatedBytes, ram) };

@@ -15,11 +15,12 @@ const METADATA: ModelMetadata = {
   parameterCount: null,
   trainedContextLength: null,
   layerCount: 32,
-  embeddingLength: 4096,
-  headCount: 32,
-  kvHeadCount: 8,
-  keyLength: null,
-  valueLength: null,
+  kvCache: {
+    contextValuesPerToken: 65_536,
+    windowValuesPerToken: 0,
+    windowLength: 0,
+  },
+  headerBytes: 5 * BYTES_PER_MEMORY_MB,
   hasChatTemplate: true,
 };
 
@@ -39,7 +40,7 @@ function estimateCacheMB(...parameters: Parameters<typeof estimateMB>) {
   return estimateMB(...parameters) - estimateMB(METADATA, { contextLength: 0 });
 }
 
-test('adds the weights, the cache, working memory and the runtime', () => {
+test('adds the weights, the cache, the tokenizer and the runtime', () => {
   expect(estimateMB(METADATA)).toBe(1000 + 256 + 30 + 8);
 });
 
@@ -52,22 +53,27 @@ test.each([
   expect(estimateCacheMB(METADATA, settings)).toBe(expectedMB);
 });
 
-test('uses stated key and value lengths instead of the head length', () => {
-  expect(
-    estimateCacheMB({ ...METADATA, keyLength: 192, valueLength: 128 }),
-  ).toBe(320);
-});
+test.each([
+  [1024, 128],
+  [32_768, 192],
+])(
+  'at context %i a 1,024-token sliding window takes %i MB',
+  (contextLength, expectedMB) => {
+    const kvCache = {
+      contextValuesPerToken: 0,
+      windowValuesPerToken: 65_536,
+      windowLength: 1024,
+    };
 
-test('takes every head as a KV head when the file states no count', () => {
-  expect(estimateCacheMB({ ...METADATA, kvHeadCount: null })).toBe(1024);
-});
-
-test.each([null, { ...METADATA, headCount: 0 }])(
-  'takes the cache as 10% of the file when its dimensions are unknown (%#)',
-  metadata => {
-    expect(estimateCacheMB(metadata)).toBe(100);
+    expect(estimateCacheMB({ ...METADATA, kvCache }, { contextLength })).toBe(
+      expectedMB,
+    );
   },
 );
+
+test('derives the cache from the file size before a download', () => {
+  expect(estimateMB(null)).toBeCloseTo(1000 + 4 * Math.sqrt(1000) + 8);
+});
 
 test.each([
   [1294, 2000, 'fits'],

@@ -41,8 +41,7 @@ it('reads the facts of a model that llama.cpp accepts', async () => {
       architecture: 'llama',
       parameterCount: embeddingParameters + 8 * layerParameters,
       layerCount: 8,
-      headCount: 4,
-      kvHeadCount: 2,
+      kvCache: { contextValuesPerToken: 8 * 2 * (32 + 32) },
       hasChatTemplate: true,
     },
   });

@@ -8,7 +8,7 @@ const OUTPUT_PATH = 'src/screens/Licenses/licenses.json';
 
 async function generateLicenses() {
   const catalog = buildLicenseCatalog([
-    ...listPackageNotices(),
+    ...(await listPackageNotices()),
     ...listNativeNotices(),
   ]);
   const json = await format(JSON.stringify(catalog), { parser: 'json' });

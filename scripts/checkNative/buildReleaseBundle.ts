@@ -57,11 +57,11 @@ async function readSourcePaths(sourceMapPath: string): Promise<string[]> {
   );
 }
 
-/** Bundles index.js with Metro and compiles it with Hermes, in the existing `outputDirectory`. */
-export async function buildReleaseBundle(
+/** Bundles index.js with Metro as a release build does, in the existing `outputDirectory`. */
+export async function bundleJavaScript(
   platform: BundlePlatform,
   outputDirectory: string,
-): Promise<ReleaseBundle> {
+): Promise<{ bundlePath: string; sourcePaths: string[] }> {
   const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
   await runReactNativeCli([
@@ -73,8 +73,17 @@ export async function buildReleaseBundle(
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
-  return {
-    bytecodeSizeBytes: await compileBytecode(bundlePath),
-    sourcePaths: await readSourcePaths(sourceMapPath),
-  };
+  return { bundlePath, sourcePaths: await readSourcePaths(sourceMapPath) };
+}
+
+/** Bundles index.js and compiles it with Hermes, in the existing `outputDirectory`. */
+export async function buildReleaseBundle(
+  platform: BundlePlatform,
+  outputDirectory: string,
+): Promise<ReleaseBundle> {
+  const { bundlePath, sourcePaths } = await bundleJavaScript(
+    platform,
+    outputDirectory,
+  );
+  return { bytecodeSizeBytes: await compileBytecode(bundlePath), sourcePaths };
 }

@@ -1,18 +1,12 @@
 import assert from 'node:assert/strict';
 import { BYTES_PER_STORAGE_MB } from '../../src/constants/units';
-import { buildReleaseBundle, type BundlePlatform } from './buildReleaseBundle';
+import type { ReleaseBundle } from './buildReleaseBundle';
+
+export const MAX_BYTECODE_MB = 5.5;
 
 const TOOLING_PATH_PATTERN = /^(bench|dev|scripts|test)\//;
 
-export async function checkBundle(
-  platform: BundlePlatform,
-  outputDirectory: string,
-): Promise<string> {
-  const { bytecodeSizeBytes, sourcePaths } = await buildReleaseBundle(
-    platform,
-    outputDirectory,
-  );
-
+function checkSources(sourcePaths: string[]): string {
   // Proves that the paths are in the form that TOOLING_PATH_PATTERN expects.
   assert.ok(sourcePaths.includes('App.tsx'), 'The source map omits App.tsx');
   const toolingPaths = sourcePaths.filter(sourcePath =>
@@ -22,10 +16,22 @@ export async function checkBundle(
     toolingPaths.length === 0,
     `The release bundle contains tooling: ${toolingPaths.join(', ')}`,
   );
+  return `${sourcePaths.length} modules, none of them tooling`;
+}
 
-  const bytecodeSummary =
-    bytecodeSizeBytes === null
-      ? 'not compiled, because no hermesc exists for this host'
-      : `${(bytecodeSizeBytes / BYTES_PER_STORAGE_MB).toFixed(2)} MB of bytecode`;
-  return `${sourcePaths.length} modules, none from dev/ or test/; ${bytecodeSummary}`;
+function checkBytecodeSize(sizeBytes: number | null): string {
+  if (sizeBytes === null) {
+    return 'not compiled, because no hermesc exists for this host';
+  }
+  const sizeMB = sizeBytes / BYTES_PER_STORAGE_MB;
+  const summary = `${sizeMB.toFixed(2)} MB of bytecode`;
+  assert.ok(
+    sizeMB <= MAX_BYTECODE_MB,
+    `${summary} exceeds the limit of ${MAX_BYTECODE_MB} MB`,
+  );
+  return summary;
+}
+
+export function checkBundle(bundle: ReleaseBundle): string {
+  return `${checkSources(bundle.sourcePaths)}; ${checkBytecodeSize(bundle.bytecodeSizeBytes)}`;
 }

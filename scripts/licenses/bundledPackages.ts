@@ -1,47 +1,40 @@
-import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { z } from 'zod';
+import {
+  BUNDLE_PLATFORMS,
+  bundleJavaScript,
+} from '../checkNative/buildReleaseBundle';
 import type { LibraryNotice } from './buildLicenseCatalog';
 import { readStandardTerms } from './standardTerms';
 
-const PACKAGE_DIRECTORY_PATTERN = /^.*\/node_modules\/(@[^/]+\/)?[^/]+/;
+const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const manifestSchema = z.object({
   name: z.string(),
   version: z.string(),
   license: z.string(),
 });
 
-function readJson(path: string): unknown {
-  return JSON.parse(readFileSync(path, 'utf8'));
-}
-
-function listBundledFiles(platform: string): string[] {
-  const outputDirectory = mkdtempSync(join(tmpdir(), 'inferometer-licenses-'));
-  const sourceMapPath = join(outputDirectory, 'bundle.map');
+async function listBundledFiles(): Promise<string[]> {
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'licenses-'));
   try {
-    execFileSync(process.execPath, [
-      'node_modules/react-native/cli.js',
-      'bundle',
-      '--entry-file=index.js',
-      '--dev=false',
-      '--minify=false',
-      `--platform=${platform}`,
-      `--bundle-output=${join(outputDirectory, 'bundle.js')}`,
-      `--sourcemap-output=${sourceMapPath}`,
-    ]);
-    return sourceMapSchema.parse(readJson(sourceMapPath)).sources;
+    const bundles = await Promise.all(
+      BUNDLE_PLATFORMS.map(platform =>
+        bundleJavaScript(platform, outputDirectory),
+      ),
+    );
+    return bundles.flatMap(bundle => bundle.sourcePaths);
   } finally {
-    rmSync(outputDirectory, { recursive: true });
+    await rm(outputDirectory, { recursive: true });
   }
 }
 
 function readPackageNotice(directory: string): LibraryNotice {
   const manifest = manifestSchema.parse(
-    readJson(join(directory, 'package.json')),
+    JSON.parse(readFileSync(join(directory, 'package.json'), 'utf8')),
   );
   const fileName = readdirSync(directory).find(name =>
     /^licen[cs]e/i.test(name),
@@ -56,10 +49,10 @@ function readPackageNotice(directory: string): LibraryNotice {
  * Lists the npm packages in the release bundles. The dependency tree would
  * also include React Native's build tools, which do not ship.
  */
-export function listPackageNotices(): LibraryNotice[] {
-  const directories = ['ios', 'android']
-    .flatMap(listBundledFiles)
-    .flatMap(path => PACKAGE_DIRECTORY_PATTERN.exec(path)?.[0] ?? []);
+export async function listPackageNotices(): Promise<LibraryNotice[]> {
+  const directories = (await listBundledFiles()).flatMap(
+    path => PACKAGE_DIRECTORY_PATTERN.exec(path)?.[0] ?? [],
+  );
   const notices = [...new Set(directories)].sort().map(readPackageNotice);
   // One version of a package can be installed in several directories.
   return [

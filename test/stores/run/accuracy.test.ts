@@ -21,6 +21,8 @@ const OUTPUTS = [
 ];
 
 describe.each(BACKENDS)('on $backend', ({ gpuLayers, gpuPromptOverlapMs }) => {
+  const usesGpu = gpuLayers > 0;
+
   describe.each(OUTPUTS)(
     '$tokenCount tokens at $tokensPerSec tok/s',
     ({ tokensPerSec, tokenCount }) => {
@@ -63,14 +65,14 @@ describe.each(BACKENDS)('on $backend', ({ gpuLayers, gpuPromptOverlapMs }) => {
         { edge: 'first', tokenIndex: 0 },
         { edge: 'last', tokenIndex: tokenCount - 1 },
       ])('with a 300 ms stall at the $edge token', ({ tokenIndex }) => {
-        it('repeats the measurement', async () => {
+        it('stores a speed within 0.5%, repeating only on the GPU', async () => {
           const outcome = await measure({
             stall: { tokenIndex, durationMs: 300, generationCount: 1 },
           });
           expect(outcome).toMatchObject({
-            attemptCount: 2,
+            attemptCount: usesGpu ? 2 : 1,
             firstTokenMs: PROMPT_MS,
-            isTimingCorrected: false,
+            isTimingCorrected: !usesGpu,
           });
           expect(outcome.errorPercent).toBeLessThan(0.5);
         });
@@ -80,7 +82,7 @@ describe.each(BACKENDS)('on $backend', ({ gpuLayers, gpuPromptOverlapMs }) => {
             stall: { tokenIndex, durationMs: 300, generationCount: Infinity },
           });
           expect(outcome).toMatchObject({
-            attemptCount: MAX_STALL_RETRY_COUNT + 1,
+            attemptCount: usesGpu ? MAX_STALL_RETRY_COUNT + 1 : 1,
             firstTokenMs: PROMPT_MS,
             isTimingCorrected: true,
           });

@@ -31,7 +31,11 @@ async function measureRun(
   session: RunSession,
 ): Promise<RunEnding> {
   const { recorder, reporter, signal } = session;
-  const { activityByModelId, suspendTransfers } = stores.models.getState();
+  const {
+    activityByModelId,
+    suspendTransfers,
+    models: initialModels,
+  } = stores.models.getState();
   const isFileBusy = Object.values(activityByModelId).some(
     activity =>
       activity?.phase === 'copying' || activity?.phase === 'verifying',
@@ -42,13 +46,16 @@ async function measureRun(
     retryReason: null,
   });
   await Promise.race([suspendTransfers(), waitForAbort(signal)]);
+  // Waits for the engine's start-up, which would otherwise count as load time.
+  await services.engine.unload();
   await waitForDuration(TRANSITION_SETTLE_MS, signal);
 
   const { rows, environment } = recorder.getRun();
   const { freeRamBytes } = await services.device.getStatus();
   const targets = resolveRunTargets(
     rows,
-    stores.models.getState().models,
+    // A model that was deleted during the wait fails only its own rows, as a missing file.
+    [...stores.models.getState().models, ...initialModels],
     services.files,
     { freeRamBytes, totalRamMB: environment.device.totalRamMB },
   );

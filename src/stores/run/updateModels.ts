@@ -8,13 +8,15 @@ import type { ModelsState } from '../models/modelsState';
 
 /** Records on the model what `result` showed about its file and its memory use. */
 export async function updateModelAfterResult(
-  { models, markFileMissing, updateModel }: ModelsState,
+  { models, markFileInvalid, markFileMissing, updateModel }: ModelsState,
   result: TargetResult,
 ): Promise<void> {
   const model = models.find(({ id }) => id === result.targetId);
   const changes = model && getChangesAfterResult(model, result);
   if (result.failureKind === 'missingFile') {
     await markFileMissing(result.targetId);
+  } else if (result.failureKind === 'invalidFile') {
+    await markFileInvalid(result.targetId, result.error ?? '');
   } else if (changes) {
     await updateModel(result.targetId, changes);
   }

@@ -181,9 +181,11 @@ describe('order', () => {
   });
 
   it('loads, generates and unloads for every repeat', async () => {
-    const { engine, runPlan } = await setUpRun({ plan: { repeats: 2 } });
+    const { getCallsFromFirstLoad, runPlan } = await setUpRun({
+      plan: { repeats: 2 },
+    });
     await runPlan();
-    expect(engine.calls.join(' ')).toBe(
+    expect(getCallsFromFirstLoad().join(' ')).toBe(
       'load generate unload load generate unload',
     );
   });

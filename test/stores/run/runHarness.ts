@@ -77,6 +77,8 @@ export async function setUpRun(setup?: RunSetup) {
           engine.generateCalls.length >= generationCount &&
           engine.deliveredTokenCount >= tokenCount,
       ),
+    getCallsFromFirstLoad: () =>
+      engine.calls.slice(engine.calls.indexOf('load')),
     /** The names of the loaded models in load order, such as "ABBA". */
     getLoadOrder: () =>
       engine.loadCalls

@@ -10,6 +10,8 @@ import type { RunHarness } from './runHarness';
 installFakeTimers();
 
 const FAILURE_MESSAGE = 'Injected failure';
+/** A run's first `unload` only waits for the engine's start-up. */
+const FIRST_RELEASE_INDEX = 1;
 
 type AsyncMethods<Name extends string> = Record<
   Name,
@@ -113,13 +115,13 @@ it.each(Object.entries(RECOVERABLE_CALLS))(
 
 it('keeps the result whose model could not be released', async () => {
   const { engine, runPlan } = await setUpRun({ targets: [{}, {}] });
-  failCall(engine, 'unload', 0);
+  failCall(engine, 'unload', FIRST_RELEASE_INDEX);
   expect(getStatuses(await runPlan())).toEqual(['ok', 'skipped']);
 });
 
 it('releases the model when the unload after a Cancel fails', async () => {
   const harness = await setUpRun();
-  failCall(harness.engine, 'unload', 0);
+  failCall(harness.engine, 'unload', FIRST_RELEASE_INDEX);
   await harness.startRun();
   await harness.advanceToToken(1, 3);
   harness.getState().cancelRun();

@@ -1,3 +1,4 @@
+import { sleep } from '../../fakes/fakeGeneration';
 import { advanceUntil, installFakeTimers, setUpRun } from './runHarness';
 
 installFakeTimers();
@@ -90,11 +91,23 @@ describe('around a run', () => {
     expect((await finishRun()).run.status).toBe('completed');
   });
 
+  it("keeps the engine's start-up out of the first load time", async () => {
+    const { engine, runPlan } = await setUpRun({
+      targets: [{ script: { loadMs: 300 } }],
+    });
+    const startUp = sleep(5000);
+    const { load, unload } = engine;
+    engine.load = (...parameters) => startUp.then(() => load(...parameters));
+    engine.unload = () => startUp.then(unload);
+    const { results } = await runPlan();
+    expect(results[0]?.loadMs).toBe(300);
+  });
+
   it('resumes transfers after the last unload', async () => {
-    const { engine, stores, runPlan } = await setUpRun();
+    const { getCallsFromFirstLoad, stores, runPlan } = await setUpRun();
     const callsAtResume: string[] = [];
     stores.models.setState({
-      resumeTransfers: () => callsAtResume.push(...engine.calls),
+      resumeTransfers: () => callsAtResume.push(...getCallsFromFirstLoad()),
     });
     await runPlan();
     expect(callsAtResume).toEqual(['load', 'generate', 'unload']);

@@ -156,6 +156,23 @@ describe("a Ready model's missing file", () => {
   });
 });
 
+it('marks a Ready model Failed when the engine refuses its file', async () => {
+  const { runPlan, getModel } = await setUpRun({
+    targets: [{ script: { loadFailure: 'invalidFile' } }],
+  });
+  await runPlan();
+  expect(getModel(0)?.state).toBe('failed');
+});
+
+it('fails only the row of a model that is deleted before the first load', async () => {
+  const { stores, models, startRun, finishRun } = await setUpRun({
+    targets: [{}, {}],
+  });
+  await startRun();
+  await stores.models.getState().deleteModel(models[0]?.id ?? '');
+  expect(getStatuses(await finishRun())).toEqual(['failed', 'ok']);
+});
+
 it('fails a target that is not Ready without loading it', async () => {
   const { runPlan, getLoadOrder } = await setUpRun({
     targets: [{ model: { state: 'failed' } }, {}],
@@ -166,12 +183,12 @@ it('fails a target that is not Ready without loading it', async () => {
 });
 
 it('fails a prompt that exceeds the context, with both token counts', async () => {
-  const { engine, runPlan } = await setUpRun({
+  const { getCallsFromFirstLoad, runPlan } = await setUpRun({
     targets: [{ script: { promptTokens: 2500 } }],
     plan: { repeats: 2 },
   });
   const { results } = await runPlan();
-  expect(engine.calls).toEqual(['load', 'unload']);
+  expect(getCallsFromFirstLoad()).toEqual(['load', 'unload']);
   expect(results[1]?.error).toContain(
     '2,500 tokens and the context holds 2,048',
   );

@@ -1,4 +1,5 @@
 import type {
+  CompletionParams,
   CompletionTimings,
   ContextParams,
   LlamaLibrary,
@@ -12,6 +13,7 @@ const BUILD_INFO = { number: '10257', commit: 'Node binding 1.7.15' };
 /** The engine's own account of one completion. */
 export interface GenerationRecord {
   contextParams: ContextParams;
+  completionParams: CompletionParams;
   timings: CompletionTimings;
   /** Of the context's process, read immediately before its release; null until then. */
   highWaterMarkBytes: number | null;
@@ -46,7 +48,12 @@ export function createLlamaClient(host: InferenceHost): LlamaClient {
         tokenListeners.set(contextId, onToken);
         const result = await host.complete(contextId, params);
         const { timings } = result;
-        record = { contextParams, timings, highWaterMarkBytes: null };
+        record = {
+          contextParams,
+          completionParams: params,
+          timings,
+          highWaterMarkBytes: null,
+        };
         generations.push(record);
         return result;
       },

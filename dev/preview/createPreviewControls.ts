@@ -52,12 +52,14 @@ export async function createPreviewControls(
     });
   }
 
+  const openRepositories = () =>
+    createRepositories(appProcess.services.storage, () => {});
+
   const seedData: PreviewControls['seedData'] = seed =>
     relaunchApp(async ({ services }) => {
       const { stores, shutdown } = await launchApp(services);
-      const repositories = createRepositories(services.storage, () => {});
       try {
-        await seed({ services, repositories, stores });
+        await seed({ services, repositories: openRepositories(), stores });
       } finally {
         shutdown();
       }
@@ -70,6 +72,9 @@ export async function createPreviewControls(
     sampleUrls: appProcess.sampleUrls,
     get services() {
       return appProcess.services;
+    },
+    get repositories() {
+      return openRepositories();
     },
     get generations() {
       return appProcess.generations;

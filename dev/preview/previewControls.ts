@@ -23,6 +23,8 @@ export interface PreviewControls {
   readonly sampleUrls: SampleUrls;
   /** Of the current launch. */
   readonly services: AppServices;
+  /** Over the current launch's storage. Write through `seedData`, since the app does not see other writes. */
+  readonly repositories: Repositories;
   /** The engine's own timings for each generation of the current launch. */
   readonly generations: GenerationRecord[];
   /** Changing `totalRamMB` relaunches the app, which reads it only at launch. */

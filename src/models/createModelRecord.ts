@@ -2,20 +2,13 @@ import { v4 as createUuid } from 'uuid';
 import { MAX_NAME_LENGTH } from '../constants/limits';
 import { DEFAULT_LOAD_SETTINGS } from '../types/loadSettings';
 import type { ModelTarget } from '../types/model';
+import { truncateName } from '../utils/nameInput';
 import { getQuantizationFromFileName } from './quantization';
 
 type ModelOrigin = Pick<
   ModelTarget,
   'source' | 'sourceUrl' | 'repoId' | 'fileName' | 'sizeBytes' | 'download'
 >;
-
-function truncateText(text: string, maxLength: number): string {
-  // The cut can split a surrogate pair.
-  return text
-    .slice(0, maxLength)
-    .replace(/[\uD800-\uDBFF]$/, '')
-    .trimEnd();
-}
 
 /** Returns the file name without directory and extension, numbered when it is in use. */
 function createDisplayName(fileName: string, usedNames: string[]): string {
@@ -25,11 +18,11 @@ function createDisplayName(fileName: string, usedNames: string[]): string {
       .replace(/\s+/g, ' ')
       .trim()
       .replace(/\.gguf$/i, '') || 'Model';
-  let displayName = truncateText(baseName, MAX_NAME_LENGTH);
+  let displayName = truncateName(baseName);
   for (let index = 2; usedNames.includes(displayName); index += 1) {
     const suffix = ` (${index})`;
     displayName =
-      truncateText(baseName, MAX_NAME_LENGTH - suffix.length) + suffix;
+      truncateName(baseName, MAX_NAME_LENGTH - suffix.length) + suffix;
   }
   return displayName;
 }

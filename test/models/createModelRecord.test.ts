@@ -13,7 +13,7 @@ it.each([
   ['../../nested/model.gguf', 'model'],
   [' two\nlines.gguf ', 'two lines'],
   ['.gguf', 'Model'],
-  [`${'a'.repeat(59)}🦙.gguf`, 'a'.repeat(59)],
+  [`${'a'.repeat(59)}🦙🦙.gguf`, `${'a'.repeat(59)}🦙`],
 ])('names the file %j %j', (fileName, displayName) => {
   expect(createRecord(fileName).displayName).toBe(displayName);
 });

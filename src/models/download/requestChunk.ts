@@ -15,7 +15,6 @@ import { createWholeFileMonitor } from './wholeFileMonitor';
 export interface Chunk extends ChunkTiming {
   /** A temporary file that the caller deletes. */
   path: string;
-  offset: number;
   totalBytes: number;
   validator: string | null;
 }

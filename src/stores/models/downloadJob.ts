@@ -3,6 +3,7 @@ import { createOfflineError } from '../../models/download/downloadErrors';
 import { describeModelError, ModelError } from '../../models/modelError';
 import { downloadModelFile } from './downloadModelFile';
 import { RESUMED_STEP_PRIORITY, type Job } from './jobScheduler';
+import { lookUpHubChecksum } from './lookUpHubChecksum';
 import { handleJobError, pauseDownload } from './modelOutcomes';
 import type { TransferContext } from './transferContext';
 import { runValidationJob } from './validationJob';
@@ -38,6 +39,7 @@ async function downloadUntilInterrupted(
     if (!(await services.network.isConnected())) {
       return 'offline';
     }
+    await lookUpHubChecksum(context, job.modelId, controller.signal);
     const model = records.getModel(job.modelId);
     if (!model) {
       return 'cancelled';

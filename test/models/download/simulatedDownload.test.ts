@@ -144,6 +144,16 @@ it.each([
   },
 );
 
+it('downloads 29 MB at 20 MB/s in two requests', async () => {
+  const { elapsedMs } = await createSimulation({
+    totalBytes: 29e6,
+    bytesPerSec: 20e6,
+    latencyMs: 50,
+  }).runDownload();
+
+  expect(elapsedMs).toBeCloseTo(1450 + 2 * 50);
+});
+
 it.each([100e3, 2e6, 100e6])(
   'updates at least every 3 s without progress events at %i bytes/s',
   async bytesPerSec => {

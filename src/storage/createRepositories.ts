@@ -8,6 +8,7 @@ import { createCollectionRepository } from './collectionRepository';
 import { createDatabase } from './database';
 import { commitDeletion } from './deletionJournal';
 import { estimateRecordBytes } from './estimateRecordBytes';
+import { readFormatVersion } from './formatVersion';
 import {
   ENTITLEMENT_KEY,
   MODEL_KEYS,
@@ -55,8 +56,11 @@ export function createRepositories(
       PREFERENCES_KEY,
       preferencesSchema,
     ),
-    // Opening consists of the checks that precede every write.
-    openStorage: () => database.runWrite(async () => {}),
+    async openStorage() {
+      await database.runRead(readFormatVersion);
+      // The steps that precede every write. If they fail on a full disk, the data can still be read.
+      await database.runWrite(async () => {}).catch(() => {});
+    },
     deleteAllRecords: () => database.runWrite(deleteAllRecords),
     getRecordBytes: () => estimateRecordBytes(storage),
   };

@@ -14,12 +14,20 @@ export class NewerFormatError extends Error {
   }
 }
 
+/** Resolves null when none is stored. Rejects with `NewerFormatError`. */
+export async function readFormatVersion(
+  records: RecordStore,
+): Promise<number | null> {
+  const { value } = await records.readRecord(FORMAT_VERSION_KEY, z.int());
+  if (value !== null && value > FORMAT_VERSION) {
+    throw new NewerFormatError(value);
+  }
+  return value;
+}
+
 /** Rejects with `NewerFormatError`, or stores the version if there is none. */
 export async function ensureFormatVersion(records: RecordStore): Promise<void> {
-  const stored = await records.readRecord(FORMAT_VERSION_KEY, z.int());
-  if (stored.state !== 'valid') {
+  if ((await readFormatVersion(records)) === null) {
     await records.writeRecords({ [FORMAT_VERSION_KEY]: FORMAT_VERSION });
-  } else if (stored.value > FORMAT_VERSION) {
-    throw new NewerFormatError(stored.value);
   }
 }

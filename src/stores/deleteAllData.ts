@@ -1,4 +1,3 @@
-import { getExportsDirectory } from '../benchmark/export/exportPaths';
 import type { AppStores } from './appStores';
 import type { StoreContext } from './storeContext';
 
@@ -14,7 +13,7 @@ export type DeleteAllDataOutcome = 'deleted' | 'runInProgress';
  * flag, the entitlement, the analytics opt-out and the theme.
  */
 export async function deleteAllData(
-  { services: { files }, repositories }: StoreContext,
+  { repositories }: StoreContext,
   { history, models, plans, preferences, run }: DataStores,
 ): Promise<DeleteAllDataOutcome> {
   if (run.getState().activeRun !== null) {
@@ -22,8 +21,12 @@ export async function deleteAllData(
   }
   // A transfer in progress would write its record again after the deletion.
   await models.getState().suspendTransfers();
+  // A run can start during that wait. It resumes the transfers when it ends.
+  if (run.getState().activeRun !== null) {
+    return 'runInProgress';
+  }
   try {
-    await files.deletePath(getExportsDirectory(files));
+    await history.getState().deleteExports();
     // The commit point: after a kill, launch removes the model files that have no record.
     await repositories.deleteAllRecords();
     run.setState({ interruptedRun: null, unsavedRun: null });

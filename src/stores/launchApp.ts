@@ -1,5 +1,6 @@
 import { createEventTracker } from '../analytics/createEventTracker';
 import { createRepositories } from '../storage/createRepositories';
+import type { BenchmarkRun } from '../types/run';
 import type { AppServices } from '../types/services';
 import { createWakeLock } from '../utils/wakeLock';
 import type { AppStores } from './appStores';
@@ -18,6 +19,18 @@ export interface LaunchedApp {
   stores: AppStores;
   /** Removes the subscriptions to the services. */
   shutdown(): void;
+}
+
+/** Saving `unsavedRun` would otherwise bring a deleted run back. */
+function discardDeletedRuns(
+  store: AppStores['run'],
+  isDeleted: (run: BenchmarkRun) => boolean,
+): void {
+  store.setState(({ interruptedRun, unsavedRun }) => ({
+    interruptedRun:
+      interruptedRun && isDeleted(interruptedRun) ? null : interruptedRun,
+    unsavedRun: unsavedRun && isDeleted(unsavedRun.run) ? null : unsavedRun,
+  }));
 }
 
 /** Opens storage, creates and loads the stores, and recovers the work that the previous process left unfinished. */
@@ -51,7 +64,9 @@ export async function launchApp(services: AppServices): Promise<LaunchedApp> {
     tracker,
     wakeLock: createWakeLock(services.screenLock),
   };
-  const history = createHistoryStore(context);
+  const history: AppStores['history'] = createHistoryStore(context, isDeleted =>
+    discardDeletedRuns(run, isDeleted),
+  );
   const models = createModelsStore(context);
   const plans = createPlansStore(repositories);
   const premium = createPremiumStore(context);

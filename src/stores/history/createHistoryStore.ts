@@ -1,20 +1,23 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { getExportsDirectory } from '../../benchmark/export/exportPaths';
 import { writeExportFile } from '../../benchmark/export/writeExportFile';
 import { EMPTY_OVERVIEW } from '../../storage/runs/runOverview';
+import type { BenchmarkRun } from '../../types/run';
 import type { StoreContext } from '../storeContext';
 import type { HistoryState } from './historyState';
 
-export function createHistoryStore({
-  services,
-  repositories: { runs },
-  tracker,
-  wakeLock,
-}: StoreContext): StoreApi<HistoryState> {
+/** `onRunsDeleted` lets a store that holds a copy of a deleted run discard it. */
+export function createHistoryStore(
+  { services, repositories: { runs }, tracker, wakeLock }: StoreContext,
+  onRunsDeleted: (isDeleted: (run: BenchmarkRun) => boolean) => void = () => {},
+): StoreApi<HistoryState> {
   // Serialized so that an earlier refresh cannot finish last and leave stale state.
   const refreshMutex = new Mutex();
   // Serialized because each export removes the previous export's file.
   const exportMutex = new Mutex();
+  // A deletion waits for the file being written, which would otherwise lose results silently.
+  const exportFileMutex = new Mutex();
 
   const getOptionalRun = async (runId: string | null) =>
     runId === null ? null : runs.getRun(runId);
@@ -45,15 +48,33 @@ export function createHistoryStore({
 
     // A deletion that rejects may have committed, so the overview is reloaded either way.
     deleteRuns: runIds =>
-      runs.deleteRuns(runIds).finally(get().refreshOverview),
+      exportFileMutex
+        .runExclusive(() => runs.deleteRuns(runIds))
+        .then(() => onRunsDeleted(run => runIds.includes(run.id)))
+        .finally(get().refreshOverview),
 
     deletePlanRuns: planId =>
-      runs.deletePlanRuns(planId).finally(get().refreshOverview),
+      exportFileMutex
+        .runExclusive(() => runs.deletePlanRuns(planId))
+        .then(() => onRunsDeleted(run => run.planId === planId))
+        .finally(get().refreshOverview),
+
+    deleteExports: () =>
+      exportFileMutex.runExclusive(() =>
+        services.files.deletePath(getExportsDirectory(services.files)),
+      ),
 
     exportRuns: (selection, format) =>
       exportMutex.runExclusive(async () => {
-        const { path, mimeType, runCount } = await wakeLock.holdDuring(() =>
-          writeExportFile({ files: services.files, runs }, selection, format),
+        const { path, mimeType, runCount } = await exportFileMutex.runExclusive(
+          () =>
+            wakeLock.holdDuring(() =>
+              writeExportFile(
+                { files: services.files, runs },
+                selection,
+                format,
+              ),
+            ),
         );
         const outcome = await services.shareSheet.shareFile(path, mimeType);
         if (outcome === 'shared') {

@@ -21,6 +21,8 @@ export interface HistoryState {
   listRuns(query: RunQuery): Promise<RunPage>;
   deleteRuns(runIds: string[]): Promise<void>;
   deletePlanRuns(planId: string): Promise<void>;
+  /** Waits for an export that is being written, then removes its file. */
+  deleteExports(): Promise<void>;
   /** Writes the export file and opens the share sheet. */
   exportRuns(selection: RunSelection, format: ExportFormat): Promise<void>;
 }

@@ -15,6 +15,8 @@ import type { StoreContext } from '../storeContext';
 import { createFailureChanges, createPausedActivity } from './modelOutcomes';
 import type { ModelsState } from './modelsState';
 
+type RecoveredState = Pick<ModelsState, 'models' | 'activityByModelId'>;
+
 /** Derives the state of a stored record from the files that exist. */
 function recoverModel(
   model: ModelTarget,
@@ -64,17 +66,39 @@ function getOwnedFileName(model: ModelTarget): string | null {
   return model.state === 'unsupported' ? null : model.localPath;
 }
 
+function createRecoveredState(models: ModelTarget[]): RecoveredState {
+  const pausedEntries = models
+    .filter(model => model.state === 'downloading')
+    .map(model => [
+      model.id,
+      createPausedActivity(
+        model,
+        'The app was closed. Tap Retry to continue.',
+        false,
+      ),
+    ]);
+  return { models, activityByModelId: Object.fromEntries(pausedEntries) };
+}
+
 /** Loads the records, settles interrupted work and deletes every file that no record owns. */
 export async function recoverModels({
   repositories,
   services: { files },
-}: StoreContext): Promise<Pick<ModelsState, 'models' | 'activityByModelId'>> {
+}: StoreContext): Promise<RecoveredState> {
   const modelsDirectory = getModelsDirectory(files);
   const [storedModels, storedIds, entries] = await Promise.all([
     repositories.models.listItems(),
     repositories.models.listIds(),
-    files.listDirectory(modelsDirectory),
+    files.listDirectory(modelsDirectory).catch(() => null),
   ]);
+  if (entries === null) {
+    // The files are unknown, so nothing is stored or deleted, and a Ready model stays Ready.
+    return createRecoveredState(
+      storedModels.map(model =>
+        model.state === 'ready' ? model : recoverModel(model, new Map()),
+      ),
+    );
+  }
   const sizeByFileName = new Map(
     entries.map(entry => [entry.name, entry.sizeBytes]),
   );
@@ -104,16 +128,5 @@ export async function recoverModels({
     deletePickerInbox(files),
     deleteInterruptedResponses(files),
   ]);
-
-  const pausedEntries = models
-    .filter(model => model.state === 'downloading')
-    .map(model => [
-      model.id,
-      createPausedActivity(
-        model,
-        'The app was closed. Tap Retry to continue.',
-        false,
-      ),
-    ]);
-  return { models, activityByModelId: Object.fromEntries(pausedEntries) };
+  return createRecoveredState(models);
 }

@@ -1,4 +1,4 @@
-const URL_PATTERN = /(https?:\/\/)(?:[^\s/]*@)?([^\s?#]*)(?:[?#]\S*)?/gi;
+const URL_PATTERN = /(https?:\/\/)(?:[^\s/?#]*@)?([^\s?#]*)(?:[?#]\S*)?/gi;
 
 /** Removes the credentials, query and fragment of every URL in `text`. */
 export function redactUrls(text: string): string {

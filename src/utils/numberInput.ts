@@ -4,7 +4,21 @@ import { formatNumber } from './formatQuantity';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const AMBIGUOUS_COMMA_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
-const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([,.' ]\d{3})+$/;
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([,.'’ ]\d{3})+$/;
+
+/** Number pads type these digits in Arabic, Persian, Devanagari and Bengali locales. */
+const LOCAL_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९০১২৩৪৫৬৭৮৯';
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
+
+function convertToAscii(text: string): string {
+  // NFKC maps full-width digits and no-break spaces to ASCII.
+  return Array.from(text.normalize('NFKC').trim(), character => {
+    const index = LOCAL_DIGITS.indexOf(character);
+    return index < 0 ? character : index % 10;
+  })
+    .join('')
+    .replace(ARABIC_DECIMAL_SEPARATOR, '.');
+}
 
 /**
  * Parses typed text, or returns null. In an integer field "2,048" and "2.048"
@@ -14,8 +28,7 @@ export function parseNumberInput(
   text: string,
   kind: 'integer' | 'decimal',
 ): number | null {
-  // NFKC maps full-width digits and no-break spaces to ASCII.
-  const cleanText = text.normalize('NFKC').trim();
+  const cleanText = convertToAscii(text);
   if (kind === 'integer' && GROUPED_INTEGER_PATTERN.test(cleanText)) {
     return Number(cleanText.replace(/\D/g, ''));
   }
@@ -44,8 +57,8 @@ export function createNumberInputSchema(
   // "1,200" is 1.2 or 1200, unless the range rules out the larger reading.
   const isAmbiguous = (text: string) =>
     kind === 'decimal' &&
-    AMBIGUOUS_COMMA_PATTERN.test(text.trim()) &&
-    Number(text.replace(',', '')) <= range.max;
+    AMBIGUOUS_COMMA_PATTERN.test(convertToAscii(text)) &&
+    Number(convertToAscii(text).replace(',', '')) <= range.max;
   return z
     .string()
     .refine(text => !isAmbiguous(text), {

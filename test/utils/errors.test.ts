@@ -8,3 +8,9 @@ test('removes the credentials, query and fragment of a URL in an error message',
     'GET https://models.example.com/a.gguf failed',
   );
 });
+
+test('removes a query that contains an @ and follows the host directly', () => {
+  expect(getErrorMessage('https://example.com?user=a@b&token=secret')).toBe(
+    'https://example.com',
+  );
+});

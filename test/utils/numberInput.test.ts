@@ -17,13 +17,17 @@ test.each([
   '2 048',
   '2\u00a0048',
   '２０４８',
+  '2’048',
+  '٢٠٤٨',
+  '۲۰۴۸',
+  '२०४८',
   '+2048',
   '2048.0',
 ])('reads the integer text %j as 2048', text => {
   expect(integerSchema.parse(text)).toBe(2048);
 });
 
-test.each(['0.7', '0,7', ',7', ' 0.70\n', '0,700'])(
+test.each(['0.7', '0,7', ',7', ' 0.70\n', '0,700', '٠٫٧'])(
   'reads the decimal text %j as 0.7',
   text => {
     expect(decimalSchema.parse(text)).toBe(0.7);

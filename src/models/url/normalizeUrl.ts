@@ -3,7 +3,11 @@ import { isLocalHost } from './isLocalHost';
 
 export const MAX_URL_LENGTH = 8192;
 
-const WRAPPER_PATTERN = /^[\s"'`<>“”‘’«»\u200b]+|[\s"'`<>“”‘’«»\u200b]+$/g;
+const WRAPPER_PATTERN = /^[\s"'`<>“”„‘’«»]+|[\s"'`<>“”‘’«»]+$/g;
+/** Chat apps and PDF viewers add zero-width and direction marks to copied text. */
+const INVISIBLE_PATTERN =
+  /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+const SENTENCE_END_PATTERN = /(\.gguf)[.,;]+$/i;
 /** A colon before a digit starts a port, as in "localhost:8000". */
 const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:(?!\d)/i;
 const SECOND_URL_PATTERN = /\shttps?:\/\//i;
@@ -47,7 +51,10 @@ export function normalizeUrl(
       `A link can have up to ${formatNumber(MAX_URL_LENGTH)} characters.`,
     );
   }
-  const text = input.replace(WRAPPER_PATTERN, '');
+  const text = input
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(WRAPPER_PATTERN, '')
+    .replace(SENTENCE_END_PATTERN, '$1');
   if (text === '') {
     return refuseUrl('Paste a link first.');
   }

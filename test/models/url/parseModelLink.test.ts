@@ -144,3 +144,15 @@ test('refuses text past the length limit', () => {
     parseModelLink(REPOSITORY_URL + 'a'.repeat(MAX_URL_LENGTH)),
   ).toMatchObject({ message: expect.stringContaining('8,192 characters') });
 });
+
+test.each([
+  'https://files.example/birch.gguf.',
+  'https://files.example/birch.gguf,',
+  '\u202ahttps://files.example/birch.gguf\u202c',
+  '\u200ehttps://files.example/bir\u200bch.gguf',
+  '„https://files.example/birch.gguf“',
+])('reads %j, copied from a message, as the plain link', input => {
+  expect(parseModelLink(input)).toMatchObject({
+    file: { url: 'https://files.example/birch.gguf' },
+  });
+});

@@ -34,6 +34,11 @@ import { createLlamaServices } from './llama/createLlamaServices';
 
 const DATABASE_NAME = 'inferometer';
 
+/** The file library omits the space that iOS frees on demand, which is often most of it. */
+async function getIosStorageInfo() {
+  return { freeSpace: await DeviceInfo.getFreeDiskStorage('important') };
+}
+
 export function createPhoneServices(): AppServices {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
   const network = createNetworkMonitor(NetInfo);
@@ -71,6 +76,7 @@ export function createPhoneServices(): AppServices {
     filePicker: createFilePicker(DocumentPicker),
     files: createFileSystem({
       ...ReactNativeFs,
+      ...(platform === 'ios' && { getFSInfo: getIosStorageInfo }),
       appendFromFile: (sourcePath, destinationPath) =>
         NativeFileAppend.appendFile(sourcePath, destinationPath),
     }),

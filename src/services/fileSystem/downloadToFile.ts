@@ -4,6 +4,7 @@ import type {
   HttpResponseHead,
 } from '../../types/services/fileSystem';
 import type { FileLibrary } from './fileLibrary';
+import { toStrictUrl } from './toStrictUrl';
 
 const PROGRESS_INTERVAL_MS = 250;
 /** iOS limits a whole response to one hour by default, even in the foreground. */
@@ -60,7 +61,7 @@ export async function downloadToFile(
   }
 
   const job = library.downloadFile({
-    fromUrl: request.url,
+    fromUrl: toStrictUrl(request.url),
     toFile: destinationPath,
     headers: request.headers,
     cacheable: false,

@@ -21,9 +21,15 @@ import { EMPTY_OVERVIEW } from './runs/runOverview';
 import { createRunRepository } from './runs/runRepository';
 import { createValueRepository } from './valueRepository';
 
+/** An unreadable record may have held an opt-out. */
+const CORRUPT_PREFERENCES = { ...DEFAULT_PREFERENCES, analyticsOptOut: true };
+
 async function deleteAllRecords(records: RecordStore): Promise<void> {
   const stored = await records.readRecord(PREFERENCES_KEY, preferencesSchema);
-  const preferences = stored.value ?? DEFAULT_PREFERENCES;
+  const preferences =
+    stored.state === 'corrupt'
+      ? CORRUPT_PREFERENCES
+      : (stored.value ?? DEFAULT_PREFERENCES);
   await commitDeletion(
     records,
     { scope: 'all' },
@@ -55,6 +61,7 @@ export function createRepositories(
       database,
       PREFERENCES_KEY,
       preferencesSchema,
+      CORRUPT_PREFERENCES,
     ),
     async openStorage() {
       await database.runRead(readFormatVersion);

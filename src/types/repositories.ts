@@ -16,7 +16,7 @@ export interface CollectionRepository<Item> {
 }
 
 export interface ValueRepository<Value> {
-  /** Resolves null when nothing valid is stored. */
+  /** Resolves null when nothing is stored. A corrupt record gives null or the repository's fallback. */
   getValue(): Promise<Value | null>;
   saveValue(value: Value): Promise<void>;
 }

@@ -50,9 +50,9 @@ test('a rebuilt model index keeps the id of a corrupt model', async () => {
   expect(await models.listIds()).toEqual([OLDER_MODEL.id]);
 });
 
-test('corrupt preferences read as null', async () => {
+test('corrupt preferences opt out of analytics', async () => {
   const { preferences } = createHarness([[PREFERENCES_KEY, '{"theme":1}']]);
-  expect(await preferences.getValue()).toBeNull();
+  expect(await preferences.getValue()).toMatchObject({ analyticsOptOut: true });
 });
 
 test('a corrupt run is left out of the list', async () => {

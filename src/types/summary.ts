@@ -20,7 +20,7 @@ export const METRIC_KEYS = [
 ] as const;
 export type MetricKey = (typeof METRIC_KEYS)[number];
 
-export const sampleStatisticsSchema = z.object({
+const sampleStatisticsSchema = z.object({
   count: z.int(),
   median: z.number(),
   min: z.number(),
@@ -31,13 +31,13 @@ export const sampleStatisticsSchema = z.object({
 });
 export type SampleStatistics = z.infer<typeof sampleStatisticsSchema>;
 
-export const backendSchema = z.enum(['gpu', 'cpu']);
+const backendSchema = z.enum(['gpu', 'cpu']);
 export type Backend = z.infer<typeof backendSchema>;
 
-export const outputDefectSchema = z.enum(['empty', 'repeating', 'thinking']);
+const outputDefectSchema = z.enum(['empty', 'repeating', 'thinking']);
 export type OutputDefect = z.infer<typeof outputDefectSchema>;
 
-export const outputEvidenceSchema = z.object({
+const outputEvidenceSchema = z.object({
   /** The earliest divergence from the first ok repeat; null when all are identical. */
   firstDifference: z
     .object({ repeatIndex: z.int(), characterIndex: z.int() })
@@ -49,7 +49,7 @@ export const outputEvidenceSchema = z.object({
 });
 export type OutputEvidence = z.infer<typeof outputEvidenceSchema>;
 
-export const slowdownSchema = z.object({
+const slowdownSchema = z.object({
   percent: z.int(),
   /** From the first repeats to the last, or from the start of a generation to its end. */
   scope: z.enum(['repeats', 'generation']),
@@ -91,7 +91,7 @@ export const targetSummarySchema = z.object({
 });
 export type TargetSummary = z.infer<typeof targetSummarySchema>;
 
-export const rankingSchema = z.object({
+const rankingSchema = z.object({
   verdict: z.enum([
     'significant',
     /** The gap is under the minimum or within the noise. */
@@ -110,7 +110,7 @@ export const rankingSchema = z.object({
 export type Ranking = z.infer<typeof rankingSchema>;
 
 /** One target's sweep rows, ranked by reply time for `tokenCount` output tokens. */
-export const sweepRankingSchema = rankingSchema.extend({
+const sweepRankingSchema = rankingSchema.extend({
   tokenCount: z.int(),
   replyMs: z.number(),
 });

@@ -24,7 +24,7 @@ function convertToAscii(text: string): string {
  * Parses typed text, or returns null. In an integer field "2,048" and "2.048"
  * can only be grouped digits; in a decimal field the comma is a decimal comma.
  */
-export function parseNumberInput(
+function parseNumberInput(
   text: string,
   kind: 'integer' | 'decimal',
 ): number | null {

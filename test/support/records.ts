@@ -61,7 +61,7 @@ export function buildPlan(
 }
 
 /** Builds a completed one-row run. Its summaries are empty unless overridden; see `buildRunDetail`. */
-export function buildRun(overrides: Partial<BenchmarkRun> = {}): BenchmarkRun {
+function buildRun(overrides: Partial<BenchmarkRun> = {}): BenchmarkRun {
   const model = buildModel();
   const plan = buildPlan({ targetIds: [model.id] });
   const rows = overrides.rows ?? buildRunRows(plan, [model]);

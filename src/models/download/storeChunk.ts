@@ -6,7 +6,7 @@ import { assertExpectedSize } from './parseResponse';
 import type { Chunk } from './requestChunk';
 
 /** Twice the largest known header, whose vocabulary precedes some of the keys. */
-export const METADATA_PREFIX_BYTES = 32e6;
+const METADATA_PREFIX_BYTES = 32e6;
 
 async function checkModelKind(
   { inspector }: DownloadServices,

@@ -4,6 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AddModelScreen } from '../screens/AddModel/AddModelScreen';
 import { CompareScreen } from '../screens/Compare/CompareScreen';
@@ -33,7 +34,11 @@ export function AppNavigator() {
     colors: { ...baseTheme.colors, background: colors.page, card: colors.page },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={() => Keyboard.dismiss()}
+    >
       <Stack.Navigator
         screenOptions={{
           headerShown: false,

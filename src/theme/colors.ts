@@ -6,6 +6,7 @@ export interface Colors {
   divider: string;
   text: string;
   mutedText: string;
+  disabledText: string;
   primary: string;
   onPrimary: string;
   accent: string;
@@ -27,6 +28,7 @@ export const DARK_COLORS: Colors = {
   divider: '#2C2C2E',
   text: '#FFFFFF',
   mutedText: '#9A9AA0',
+  disabledText: '#66666C',
   primary: '#30D158',
   onPrimary: '#000000',
   accent: '#30D158',
@@ -48,6 +50,7 @@ export const LIGHT_COLORS: Colors = {
   divider: '#E0E0E5',
   text: '#1C1C1E',
   mutedText: '#5F5F66',
+  disabledText: '#96969C',
   primary: '#30D158',
   onPrimary: '#000000',
   accent: '#13752F',

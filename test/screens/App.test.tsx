@@ -1,4 +1,10 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { App } from '../../App';
 import { createRepositories } from '../../src/storage/createRepositories';
 import { DEFAULT_PREFERENCES } from '../../src/types/preferences';
@@ -43,4 +49,20 @@ test('the stored theme is applied to system surfaces at launch', async () => {
   await renderApp(services);
 
   expect(services.appearance.theme).toBe('dark');
+});
+
+test('two taps on Back that arrive before a render close one screen', async () => {
+  await renderApp(createFakeServices());
+  await pressButton('Settings');
+  await pressButton('How we measure');
+  const backButton = await screen.findByRole('button', { name: 'Back' });
+
+  act(() => {
+    fireEvent.press(backButton);
+    fireEvent.press(backButton);
+  });
+
+  expect(
+    await screen.findByRole('heading', { name: 'Settings' }),
+  ).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createRepositories } from '../../src/storage/createRepositories';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { buildModel, buildPlan, buildRunDetail } from '../support/records';
@@ -54,7 +55,9 @@ test('a new plan is saved with the default generation settings', async () => {
 test('saving an empty form names every missing field', async () => {
   await openNewPlan();
   await pressButton('Save');
-  expect(screen.getByText('Check: Name · Prompt · Targets')).toBeVisible();
+  expect(
+    screen.getByText('Correct these first: Name, Prompt, Targets'),
+  ).toBeVisible();
 });
 
 test('an over-long pasted prompt gets a message at once and is not cut', async () => {
@@ -123,7 +126,7 @@ test('a sweep shows its measurement count before Run', async () => {
   await openSavedPlan();
   await pressButton('Vary a setting, None');
   fireEvent.press(await screen.findByRole('radio', { name: /^Threads/ }));
-  expect(await screen.findByText(/^3 measurements · about/)).toBeVisible();
+  expect(await screen.findByText(/^3 measurements, estimated/)).toBeVisible();
 });
 
 test('output that exceeds the context gets a warning', async () => {
@@ -150,3 +153,13 @@ test.each([
     );
   },
 );
+
+test('the invalid fields are announced last after a refused save', async () => {
+  await openNewPlan();
+
+  await pressButton('Save');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Correct these first: Name, Prompt, Targets',
+  );
+});

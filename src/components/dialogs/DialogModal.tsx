@@ -1,5 +1,10 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
+import {
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,8 +31,21 @@ export function DialogModal({ request, onClosed }: Props) {
   useEffect(() => Keyboard.dismiss(), []);
 
   // The first choice wins, so that a double tap acts once.
-  const choose = (optionIndex: number | null) =>
-    setChoice(previous => previous ?? { optionIndex });
+  const choose = useCallback(
+    (optionIndex: number | null) =>
+      setChoice(previous => previous ?? { optionIndex }),
+    [],
+  );
+  const { signal } = request;
+  useEffect(() => {
+    const dismiss = () => choose(null);
+    if (signal?.aborted) {
+      dismiss();
+    }
+    signal?.addEventListener('abort', dismiss);
+    return () => signal?.removeEventListener('abort', dismiss);
+  }, [choose, signal]);
+
   const isMenu = request.presentation === 'menu';
   const isSliding = isMenu && !isMotionReduced;
   const Body = isMenu ? MenuBody : DialogBody;
@@ -50,7 +68,16 @@ export function DialogModal({ request, onClosed }: Props) {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onAccessibilityEscape={() => choose(null)}
       onBackButtonPress={() => choose(null)}
-      onBackdropPress={() => choose(null)}
+      // The default backdrop is an unlabeled stop for screen readers.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => choose(null)}
+          style={styles.backdrop}
+        />
+      }
       onModalHide={() => onClosed(choice?.optionIndex ?? null)}
       style={
         isMenu
@@ -69,6 +96,7 @@ export function DialogModal({ request, onClosed }: Props) {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: 'black' },
   menu: { margin: 0, justifyContent: 'flex-end' },
   dialog: { marginHorizontal: SPACE.xxl },
 });

@@ -1,9 +1,15 @@
-import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_MAX_WIDTH, RADIUS, SPACE, useColors } from '../../theme';
-import { AppText, Divider, IconButton, IconTile, ListRow } from '../ui';
+import {
+  AppText,
+  Divider,
+  IconButton,
+  IconTile,
+  ListRow,
+  SelectionMark,
+} from '../ui';
 import type { DialogBodyProps } from './dialogRequest';
 
 export function MenuBody({ request, onChoose }: DialogBodyProps) {
@@ -15,6 +21,7 @@ export function MenuBody({ request, onChoose }: DialogBodyProps) {
         styles.sheet,
         {
           backgroundColor: colors.card,
+          borderColor: colors.divider,
           paddingBottom: insets.bottom + SPACE.sm,
         },
       ]}
@@ -44,18 +51,20 @@ export function MenuBody({ request, onChoose }: DialogBodyProps) {
         style={styles.list}
         renderItem={({ item: option, index }) => {
           const tone = option.isDestructive ? 'danger' : undefined;
+          const isChoice = option.isSelected !== undefined;
           return (
             <ListRow
-              role={option.isSelected === undefined ? 'button' : 'radio'}
+              role={isChoice ? 'radio' : 'button'}
               aria-checked={option.isSelected}
               title={option.label}
               titleTone={tone}
               subtitle={option.description}
               leading={
-                option.icon && <IconTile icon={option.icon} tone={tone} />
-              }
-              trailing={
-                option.isSelected && <Check size={18} color={colors.accent} />
+                isChoice ? (
+                  <SelectionMark isSelected={option.isSelected === true} />
+                ) : (
+                  option.icon && <IconTile icon={option.icon} tone={tone} />
+                )
               }
               disabled={option.isDisabled}
               onPress={() => onChoose(index)}
@@ -73,6 +82,8 @@ const styles = StyleSheet.create({
     maxWidth: CONTENT_MAX_WIDTH.form,
     maxHeight: '85%',
     alignSelf: 'center',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
     borderTopLeftRadius: RADIUS.lg,
     borderTopRightRadius: RADIUS.lg,
   },
@@ -82,6 +93,6 @@ const styles = StyleSheet.create({
     padding: SPACE.sm,
     paddingLeft: SPACE.lg,
   },
-  titles: { flex: 1, gap: 2 },
+  titles: { flex: 1, gap: 2, paddingVertical: SPACE.xs },
   list: { flexGrow: 0 },
 });

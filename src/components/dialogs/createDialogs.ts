@@ -7,6 +7,7 @@ interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  signal?: AbortSignal;
 }
 
 /** Each promise resolves after its dialog has closed, so the caller can open another or navigate. */

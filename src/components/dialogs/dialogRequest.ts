@@ -16,6 +16,8 @@ export interface DialogContent<Value> {
   message?: string;
   options: DialogOption<Value>[];
   cancelLabel?: string;
+  /** Aborting it dismisses the dialog. */
+  signal?: AbortSignal;
 }
 
 export interface DialogRequest extends DialogContent<unknown> {

@@ -34,6 +34,7 @@ export function TransferStatus({ model }: Props) {
           <View style={styles.action}>
             <TextButton
               label="Retry"
+              align="right"
               accessibleLabel={`Retry ${model.displayName}`}
               onPress={retryTransfer}
             />

@@ -5,6 +5,7 @@ import {
   formatFileSize,
   formatMemorySize,
 } from '../../utils/formatQuantity';
+import { joinDetails } from '../ui';
 import { FIT_LABELS } from './fitLabels';
 
 const STATE_LABELS = {
@@ -63,7 +64,7 @@ export function formatModelSummary(
 ): string {
   if (!isTransferring(model) || !activity || !('receivedBytes' in activity)) {
     const size = model.sizeBytes > 0 && formatFileSize(model.sizeBytes);
-    return [size, model.quantization].filter(Boolean).join(' · ');
+    return joinDetails([size, model.quantization]);
   }
   const total = activity.totalBytes
     ? ` of ${formatFileSize(activity.totalBytes)}`
@@ -75,7 +76,7 @@ export function formatModelSummary(
   if (activity.phase === 'downloading' && activity.remainingMs !== null) {
     parts.push(`${formatDuration(activity.remainingMs)} left`);
   }
-  return parts.join(' · ');
+  return joinDetails(parts);
 }
 
 /** Such as "Fits · about 1.1 GB". */

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   getToneColors,
   RADIUS,
@@ -28,17 +29,18 @@ export function Banner({
   children,
 }: Props) {
   const { foreground, background } = getToneColors(useColors(), tone);
+  useAnnouncement(title ? `${title}. ${message}` : message);
   return (
     <View style={[styles.banner, { backgroundColor: background }]}>
       <Icon size={18} color={foreground} />
       <View style={styles.content}>
-        <View accessible role="alert" aria-live="polite">
+        <View accessible role="alert">
           {title ? (
-            <AppText variant="footnote" tone={tone} isBold>
+            <AppText tone={tone} isBold style={styles.title}>
               {title}
             </AppText>
           ) : null}
-          <AppText variant="footnote" tone={tone}>
+          <AppText variant="footnote" tone={title ? undefined : tone}>
             {message}
           </AppText>
         </View>
@@ -57,6 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
   },
   content: { flex: 1 },
+  title: { marginBottom: 2 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

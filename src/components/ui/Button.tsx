@@ -28,7 +28,8 @@ export function Button({
     primary: { backgroundColor: colors.primary, color: colors.onPrimary },
     secondary: { backgroundColor: colors.field, color: colors.text },
     danger: { backgroundColor: colors.dangerTint, color: colors.danger },
-  }[variant];
+    disabled: { backgroundColor: colors.field, color: colors.disabledText },
+  }[isDisabled && !isBusy ? 'disabled' : variant];
   return (
     <Touchable
       aria-label={label}
@@ -51,6 +52,8 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    // Color shows the disabled state instead.
+    opacity: 1,
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SPACE } from '../../theme';
 import { AppText } from './AppText';
 
@@ -9,17 +10,18 @@ interface Props {
 
 /** A read-only label and value inside a `Card`. */
 export function DetailRow({ label, value }: Props) {
+  const isRow = !useIsLargeText();
   return (
-    <View accessible style={styles.row}>
-      <AppText variant="footnote" tone="neutral" style={styles.label}>
+    <View accessible style={isRow && styles.row}>
+      <AppText variant="footnote" tone="neutral" style={isRow && styles.label}>
         {label}
       </AppText>
       <AppText
         variant="footnote"
-        align="right"
+        align={isRow ? 'right' : undefined}
         isFigure
         selectable
-        style={styles.value}
+        style={isRow && styles.value}
       >
         {value}
       </AppText>

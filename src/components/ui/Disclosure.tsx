@@ -1,8 +1,6 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, useColors } from '../../theme';
+import { SPACE } from '../../theme';
 import { ListRow } from './ListRow';
 
 interface Props extends Omit<
@@ -19,28 +17,20 @@ interface Props extends Omit<
 export function Disclosure({
   isInitiallyExpanded = false,
   isForcedOpen,
-  trailing,
   children,
   ...rowProps
 }: Props) {
-  const colors = useColors();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   if (isForcedOpen && !isExpanded) {
     setIsExpanded(true);
   }
-  const Chevron = isExpanded ? ChevronUp : ChevronDown;
   return (
     <View>
       <ListRow
         {...rowProps}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        trailing={
-          <>
-            {trailing}
-            <Chevron size={18} color={colors.mutedText} />
-          </>
-        }
+        hasChevron
       />
       {isExpanded && <View style={styles.content}>{children}</View>}
     </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACE } from '../../theme';
 import { AppText } from './AppText';
 
@@ -19,6 +20,7 @@ interface Props extends FieldLabels {
 /** A form control's label above it, and its hint, error and counter below it. */
 export function FieldFrame({ label, hint, error, counter, children }: Props) {
   const message = error ?? hint;
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       <AppText variant="footnote" tone="neutral" isBold>

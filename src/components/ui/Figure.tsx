@@ -8,12 +8,21 @@ interface Props {
   unit?: string;
   variant?: 'body' | 'heading' | 'display';
   tone?: Tone;
+  /** false inside a row that is read as one sentence. */
+  accessible?: boolean;
 }
 
 /** A value with its unit, under an optional label. */
-export function Figure({ label, value, unit, variant = 'body', tone }: Props) {
+export function Figure({
+  label,
+  value,
+  unit,
+  variant = 'body',
+  tone,
+  accessible = true,
+}: Props) {
   return (
-    <View accessible>
+    <View accessible={accessible}>
       {label ? (
         <AppText variant="caption" tone="neutral">
           {label}

@@ -1,8 +1,11 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, useColors, type Tone } from '../../theme';
 import { AppText } from './AppText';
+import { LabeledContent } from './LabeledContent';
 import { Touchable } from './Touchable';
 
 interface Props extends Omit<
@@ -19,7 +22,15 @@ interface Props extends Omit<
   trailing?: ReactNode;
   /** A control of its own, placed outside the row's touch area. */
   control?: ReactNode;
+  /** Points right, or with `aria-expanded` up or down. */
   hasChevron?: boolean;
+}
+
+function getChevron(isExpanded: boolean | undefined) {
+  if (isExpanded === undefined) {
+    return ChevronRight;
+  }
+  return isExpanded ? ChevronUp : ChevronDown;
 }
 
 export function ListRow({
@@ -34,31 +45,36 @@ export function ListRow({
   ...touchableProps
 }: Props) {
   const colors = useColors();
+  const Chevron = getChevron(touchableProps['aria-expanded']);
+  const label = (
+    <>
+      <AppText isBold tone={titleTone}>
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="footnote" tone="neutral" style={styles.subtitle}>
+          {subtitle}
+        </AppText>
+      ) : null}
+    </>
+  );
   const content = (
     <>
       {leading}
-      <View style={styles.labels}>
-        <AppText isBold tone={titleTone}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="footnote" tone="neutral">
-            {subtitle}
+      <LabeledContent label={label}>
+        {value ? (
+          <AppText
+            variant="footnote"
+            tone="neutral"
+            align="right"
+            style={styles.value}
+          >
+            {value}
           </AppText>
         ) : null}
-      </View>
-      {value ? (
-        <AppText
-          variant="footnote"
-          tone="neutral"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      ) : null}
-      {trailing}
-      {hasChevron && <ChevronRight size={18} color={colors.mutedText} />}
+        {trailing}
+      </LabeledContent>
+      {hasChevron && <Chevron size={18} color={colors.mutedText} />}
     </>
   );
   return (
@@ -92,7 +108,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
-  labels: { flex: 1, minWidth: 0, gap: 2 },
-  value: { maxWidth: '45%' },
+  subtitle: { marginTop: 2 },
+  value: { maxWidth: '55%' },
   control: { paddingRight: SPACE.lg },
 });

@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACE, useColors } from '../../theme';
 import { AppText } from './AppText';
 
@@ -7,6 +8,7 @@ interface Props {
 }
 
 export function LoadingMessage({ message }: Props) {
+  useAnnouncement(message);
   return (
     <View accessible role="status" style={styles.container}>
       <ActivityIndicator aria-hidden color={useColors().accent} />

@@ -25,7 +25,7 @@ export function ProgressBar({ fraction, label, color }: Props) {
   return (
     <View
       {...accessibilityProps}
-      style={[styles.track, { backgroundColor: colors.field }]}
+      style={[styles.track, { backgroundColor: colors.divider }]}
     >
       <View
         style={[

@@ -1,10 +1,19 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_MAX_WIDTH, SPACE, useColors } from '../../theme';
 import { Divider } from './Divider';
 import { TitleBar, type TitleBarProps } from './TitleBar';
+
+// With less height above the footer, as on a phone in landscape, a raised footer would cover the focused field.
+const MIN_HEIGHT_ABOVE_STICKY_FOOTER = 440;
 
 interface ScreenLayout {
   /** Padding, maximum width and bottom inset for a scroll view's content container. */
@@ -21,7 +30,7 @@ const ScreenLayoutContext = createContext<ScreenLayout>({
 interface Props extends TitleBarProps {
   /** `form` caps the content at one readable column; `wide` allows two. */
   width?: keyof typeof CONTENT_MAX_WIDTH;
-  /** Stays above the safe area and the keyboard. Put two buttons in `EqualColumns`. */
+  /** Stays above the safe area and, given room, the keyboard. Put two buttons in `EqualColumns`. */
   footer?: ReactNode;
   /** Typically a `ScreenScroll` or a `ScreenList`. */
   children: ReactNode;
@@ -36,6 +45,9 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isFooterSticky =
+    useWindowDimensions().height - footerHeight >=
+    MIN_HEIGHT_ABOVE_STICKY_FOOTER;
   const layout: ScreenLayout = {
     contentStyle: [
       styles.content,
@@ -44,9 +56,8 @@ export function Screen({
         paddingBottom: SPACE.lg + (footer ? 0 : insets.bottom),
       },
     ],
-    keyboardFooterHeight: footer
-      ? Math.max(0, footerHeight - insets.bottom)
-      : 0,
+    keyboardFooterHeight:
+      footer && isFooterSticky ? Math.max(0, footerHeight - insets.bottom) : 0,
   };
   return (
     <View
@@ -66,7 +77,10 @@ export function Screen({
         <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>
       </View>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView
+          enabled={isFooterSticky}
+          offset={{ opened: insets.bottom }}
+        >
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={{

@@ -1,5 +1,14 @@
-import { FlatList, type FlatListProps } from 'react-native';
+import {
+  FlatList,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { useScreenLayout } from './Screen';
+
+function renderScrollView(props: ScrollViewProps) {
+  return <KeyboardScrollView {...props} />;
+}
 
 /** A `Screen`'s virtualized content. */
 export function ScreenList<Item>({
@@ -9,9 +18,8 @@ export function ScreenList<Item>({
   const { contentStyle } = useScreenLayout();
   return (
     <FlatList
-      automaticallyAdjustKeyboardInsets
-      keyboardShouldPersistTaps="handled"
       windowSize={7}
+      renderScrollComponent={renderScrollView}
       {...listProps}
       contentContainerStyle={[contentStyle, contentContainerStyle]}
     />

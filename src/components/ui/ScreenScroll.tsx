@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SPACE } from '../../theme';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { useScreenLayout } from './Screen';
-
-// Leaves room under the focused field for its hint or error.
-const FIELD_MESSAGE_HEIGHT = 48;
 
 interface Props {
   /** Lets a hardware keyboard scroll content that has no control to focus. */
@@ -13,19 +10,16 @@ interface Props {
   children: ReactNode;
 }
 
-/** A `Screen`'s scrolling content. Children stack 12 pt apart, and a focused field stays visible. */
+/** A `Screen`'s scrolling content. Children stack 12 pt apart. */
 export function ScreenScroll({ isTextOnly, children }: Props) {
-  const { contentStyle, keyboardFooterHeight } = useScreenLayout();
+  const { contentStyle } = useScreenLayout();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={keyboardFooterHeight + FIELD_MESSAGE_HEIGHT}
+    <KeyboardScrollView
       tabIndex={isTextOnly ? 0 : undefined}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, styles.content]}
     >
       {children}
-    </KeyboardAwareScrollView>
+    </KeyboardScrollView>
   );
 }
 

@@ -1,7 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+// More segments than this take the widths of their labels, and wrap.
+const MAX_EQUAL_SEGMENT_COUNT = 3;
 
 interface Props<Value> {
   label: string;
@@ -20,6 +24,8 @@ export function SegmentedControl<Value>({
   onChange,
 }: Props<Value>) {
   const colors = useColors();
+  const hasEqualWidths =
+    !useIsLargeText() && options.length <= MAX_EQUAL_SEGMENT_COUNT;
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'radiogroup'}
@@ -37,7 +43,7 @@ export function SegmentedControl<Value>({
               ? { 'aria-selected': isSelected }
               : { 'aria-checked': isSelected })}
             onPress={() => onChange(option.value)}
-            style={styles.touchArea}
+            style={[styles.touchArea, hasEqualWidths && styles.equalWidth]}
           >
             <View
               style={[
@@ -76,6 +82,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     paddingVertical: SPACE.xs,
   },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

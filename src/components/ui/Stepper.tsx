@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { NumberRange } from '../../constants/limits';
 import { RADIUS, useColors } from '../../theme';
 import { AppText } from './AppText';
@@ -16,6 +16,10 @@ interface Props {
 
 export function Stepper({ label, value, range, onChange }: Props) {
   const colors = useColors();
+  function changeValue(newValue: number) {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(`${label}: ${newValue}`);
+  }
   return (
     <FieldFrame label={label}>
       <View style={[styles.box, { backgroundColor: colors.field }]}>
@@ -23,16 +27,14 @@ export function Stepper({ label, value, range, onChange }: Props) {
           icon={Minus}
           label={`Decrease ${label.toLowerCase()}`}
           isDisabled={value <= range.min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => changeValue(value - 1)}
         />
-        <AppText isFigure aria-live="polite">
-          {value}
-        </AppText>
+        <AppText isFigure>{value}</AppText>
         <IconButton
           icon={Plus}
           label={`Increase ${label.toLowerCase()}`}
           isDisabled={value >= range.max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => changeValue(value + 1)}
         />
       </View>
     </FieldFrame>

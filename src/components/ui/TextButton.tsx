@@ -10,6 +10,8 @@ interface Props {
   onPress: () => void;
   tone?: Tone;
   isDisabled?: boolean;
+  /** `right` aligns a short label with the end of a row. */
+  align?: 'right';
 }
 
 export function TextButton({
@@ -18,6 +20,7 @@ export function TextButton({
   onPress,
   tone = 'accent',
   isDisabled,
+  align,
 }: Props) {
   return (
     <Touchable
@@ -26,7 +29,7 @@ export function TextButton({
       onPress={onPress}
       style={styles.button}
     >
-      <AppText variant="footnote" tone={tone} isBold>
+      <AppText variant="footnote" tone={tone} align={align} isBold>
         {label}
       </AppText>
     </Touchable>

@@ -41,6 +41,7 @@ export function TextField({
       >
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}

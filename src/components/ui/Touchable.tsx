@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useFocusCheck } from '../../hooks/useFocusCheck';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -14,18 +15,22 @@ interface Props extends Omit<PressableProps, 'style'> {
 export function Touchable({
   role = 'button',
   disabled,
+  onPress,
   style,
   ...pressableProps
 }: Props) {
+  const isScreenFocused = useFocusCheck();
   return (
     <Pressable
       {...pressableProps}
       role={role}
       disabled={disabled}
+      // The second tap of a double tap can arrive after the first has navigated.
+      onPress={event => isScreenFocused() && onPress?.(event)}
       style={({ pressed }) => [
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
     />
   );

@@ -1,9 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { FIT_LABELS, FIT_TONES, formatFit } from '../../components/models';
-import { AppText, Badge, SelectionMark, Touchable } from '../../components/ui';
+import { Badge, ChoiceRow, joinDetails } from '../../components/ui';
 import { useMemoryEstimator } from '../../hooks/useMemoryEstimator';
 import type { SupportedFile } from '../../models/hub/classifyHubFiles';
-import { SPACE } from '../../theme';
 import { formatFileSize } from '../../utils/formatQuantity';
 
 interface Props {
@@ -16,42 +14,18 @@ export function SupportedFileRow({ file, isSelected, onSelect }: Props) {
   const estimateMemory = useMemoryEstimator();
   const estimate = estimateMemory({ sizeBytes: file.size, metadata: null });
   const { fitLevel } = estimate;
-  const title = file.quantization ?? 'GGUF';
-  const size = formatFileSize(file.size);
+  const details = [file.quantization ?? 'GGUF', formatFileSize(file.size)];
   return (
-    <Touchable
+    <ChoiceRow
       role="radio"
-      aria-checked={isSelected}
-      aria-label={[title, size, file.path, formatFit(estimate)].join(', ')}
-      onPress={onSelect}
-      style={styles.row}
-    >
-      <SelectionMark isSelected={isSelected} />
-      <View style={styles.labels}>
-        <AppText isBold>
-          {title}
-          <AppText variant="caption" tone="neutral" isFigure>
-            {`  ${size}`}
-          </AppText>
-        </AppText>
-        <AppText variant="footnote" tone="neutral">
-          {file.path}
-        </AppText>
-      </View>
-      <View>
+      aria-label={[...details, file.path, formatFit(estimate)].join(', ')}
+      title={joinDetails(details)}
+      subtitle={file.path}
+      trailing={
         <Badge label={FIT_LABELS[fitLevel]} tone={FIT_TONES[fitLevel]} />
-      </View>
-    </Touchable>
+      }
+      isSelected={isSelected}
+      onPress={onSelect}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-  },
-  labels: { flex: 1 },
-});

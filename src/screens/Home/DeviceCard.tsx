@@ -7,6 +7,8 @@ import {
   EqualColumns,
   Figure,
   IconTile,
+  joinDetails,
+  LabeledContent,
   ProgressBar,
 } from '../../components/ui';
 import { THERMAL_LABELS } from '../../constants/thermalLabels';
@@ -22,17 +24,24 @@ export function DeviceCard() {
   const device = useAppState('device', state => state.device);
   const { freeRamBytes, thermalState } = useDeviceStatus();
   const totalRamBytes = device.totalRamMB * BYTES_PER_MEMORY_MB;
+  const names = (
+    <View accessible>
+      <AppText isBold>{device.name}</AppText>
+      <AppText variant="footnote" tone="neutral">
+        {joinDetails([
+          device.modelName,
+          `${device.osName} ${device.osVersion}`,
+        ])}
+      </AppText>
+    </View>
+  );
   return (
     <Card>
       <View style={styles.header}>
         <IconTile icon={device.isTablet ? Tablet : Smartphone} />
-        <View accessible style={styles.names}>
-          <AppText isBold>{device.name}</AppText>
-          <AppText variant="footnote" tone="neutral">
-            {`${device.modelName} · ${device.osName} ${device.osVersion}`}
-          </AppText>
-        </View>
-        <PremiumStatus />
+        <LabeledContent label={names}>
+          <PremiumStatus />
+        </LabeledContent>
       </View>
       <EqualColumns>
         <View style={styles.gauge}>
@@ -59,6 +68,5 @@ export function DeviceCard() {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  names: { flex: 1 },
   gauge: { flexGrow: 1, justifyContent: 'space-between', gap: 6 },
 });

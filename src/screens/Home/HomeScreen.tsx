@@ -10,20 +10,23 @@ import {
   IconButton,
   Screen,
   ScreenScroll,
+  SectionLabel,
   SplitColumns,
   StatusMessage,
 } from '../../components/ui';
 import { useAppState } from '../../hooks/useAppState';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import type { ScreenProps } from '../../navigation/routes';
 import { DeviceCard } from './DeviceCard';
 import { HomeNotices } from './HomeNotices';
 import { LatestResults } from './LatestResults';
-import { ModelChips } from './ModelChips';
 import { PlanList } from './PlanList';
+import { RecentModels } from './RecentModels';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { requirePremium } = usePremiumGate();
+  const isWide = useIsWideLayout();
   const hasModels = useAppState('models', state => state.models.length > 0);
   const hasPlans = useAppState('plans', state => state.plans.length > 0);
   const hasRuns = useAppState('history', state => state.latestRun !== null);
@@ -39,9 +42,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       icon={Box}
       title="Add a model to start"
       message="Import a GGUF file or paste a link to one, then measure how it runs on this device."
-    >
-      <Button {...addModelProps} />
-    </StatusMessage>
+    />
   );
   return (
     <Screen
@@ -64,7 +65,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         />
       }
       footer={
-        hasModels && (
+        hasModels ? (
           <EqualColumns>
             <Button {...addModelProps} variant="secondary" />
             <Button
@@ -73,6 +74,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
               onPress={() => navigation.navigate('PlanEditor')}
             />
           </EqualColumns>
+        ) : (
+          <Button {...addModelProps} />
         )
       }
     >
@@ -87,8 +90,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           <SplitColumns
             first={
               <>
+                {isWide && <SectionLabel title="This device" />}
                 <DeviceCard />
-                {hasModels ? <ModelChips /> : noModelsMessage}
+                {hasModels ? <RecentModels /> : noModelsMessage}
               </>
             }
             second={

@@ -9,7 +9,7 @@ import {
   Divider,
   Figure,
   ProgressBar,
-  Toggle,
+  ToggleField,
 } from '../../components/ui';
 import { BYTES_PER_MEMORY_MB } from '../../constants/units';
 import { useAppState } from '../../hooks/useAppState';
@@ -72,6 +72,9 @@ export function MemoryFitCard({ form }: Props) {
             label="Measured peak"
             value={`${formatNumber(measuredPeak.peakMemoryMB)} MB at context ${formatNumber(measuredPeak.loadSettings.contextLength)}`}
           />
+          <AppText variant="caption" tone="neutral">
+            The peak includes the app's own memory. The estimate does not.
+          </AppText>
         </>
       )}
       {wasKilled && (
@@ -83,22 +86,14 @@ export function MemoryFitCard({ form }: Props) {
       {(isBlocked || model.ignoreMemoryLimit || values.ignoreMemoryLimit) && (
         <>
           <Divider />
-          <View style={styles.row}>
-            <View style={styles.labels}>
-              <AppText isBold>{FIELD_LABELS.ignoreMemoryLimit}</AppText>
-              <AppText variant="footnote" tone="neutral">
-                Load it even when it should not fit. The system may close the
-                app; finished results are kept.
-              </AppText>
-            </View>
-            <Toggle
-              label={FIELD_LABELS.ignoreMemoryLimit}
-              isOn={values.ignoreMemoryLimit}
-              onChange={ignoreMemoryLimit =>
-                form.editValues({ ignoreMemoryLimit })
-              }
-            />
-          </View>
+          <ToggleField
+            label={FIELD_LABELS.ignoreMemoryLimit}
+            description="Load it even when it should not fit. The system may close the app; finished results are kept."
+            isOn={values.ignoreMemoryLimit}
+            onChange={ignoreMemoryLimit =>
+              form.editValues({ ignoreMemoryLimit })
+            }
+          />
         </>
       )}
     </Card>
@@ -113,5 +108,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACE.md,
   },
-  labels: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/ui';
+import { AppText, joinDetails } from '../../components/ui';
 import { useAppState } from '../../hooks/useAppState';
 import type { ModelTarget } from '../../types/model';
 import { formatCount, formatFileSize } from '../../utils/formatQuantity';
@@ -36,7 +36,7 @@ export function ModelListHeader({ models }: Props) {
   return (
     <View>
       <AppText variant="footnote" tone="neutral" isFigure>
-        {parts.filter(Boolean).join(' · ')}
+        {joinDetails(parts)}
       </AppText>
       {gpuUnavailableReason !== null && readyModels.length > 0 && (
         <AppText variant="footnote" tone="neutral">

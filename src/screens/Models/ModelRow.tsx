@@ -42,8 +42,9 @@ export const ModelRow = memo(function ModelRowContent({
   const estimateMemory = useMemoryEstimator();
   const estimate = model.state === 'ready' ? estimateMemory(model) : null;
   const isInTransfer = isTransferring(model);
+  const hasError = model.state === 'failed' || model.state === 'unsupported';
   const lines = (
-    model.state === 'failed' || model.state === 'unsupported'
+    hasError
       ? [model.errorMessage, model.errorDetail]
       : [formatModelSummary(model, activity)]
   ).filter(Boolean);
@@ -63,13 +64,19 @@ export const ModelRow = memo(function ModelRowContent({
         <View style={styles.row}>
           <Touchable
             aria-label={spokenParts.filter(Boolean).join(', ')}
+            accessibilityState={{ selected: isSelected }}
             onPress={() => onOpen(model.id)}
             style={[styles.main, isInTransfer && styles.mainAboveStatus]}
             {...createDeleteActionProps(confirmDeletion)}
           >
             <AppText isBold>{model.displayName}</AppText>
-            {lines.map(line => (
-              <AppText key={line} variant="footnote" tone="neutral" isFigure>
+            {lines.map((line, index) => (
+              <AppText
+                key={line}
+                variant="footnote"
+                tone={hasError && index === 0 ? undefined : 'neutral'}
+                isFigure
+              >
                 {line}
               </AppText>
             ))}

@@ -33,6 +33,7 @@ export function ModelRowControl({ model }: Props) {
   return (
     <TextButton
       {...button}
+      align="right"
       accessibleLabel={`${button.label} ${model.displayName}`}
     />
   );

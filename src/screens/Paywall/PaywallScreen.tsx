@@ -1,7 +1,7 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Button, StatusMessage } from '../../components/ui';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppState } from '../../hooks/useAppState';
 import type { ScreenProps } from '../../navigation/routes';
 import { PaywallFrame } from './PaywallFrame';
@@ -17,11 +17,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   );
 
   useEffect(() => trackPaywallOpened(reason), [trackPaywallOpened, reason]);
-  useEffect(() => {
-    if (isPremium) {
-      AccessibilityInfo.announceForAccessibility(SUCCESS_TITLE);
-    }
-  }, [isPremium]);
+  useAnnouncement(isPremium ? SUCCESS_TITLE : null);
 
   if (!isPremium) {
     return <PremiumOffer reason={reason} />;

@@ -44,12 +44,7 @@ export function ProductOptions({
               title={title}
               subtitle={subtitle}
               trailing={
-                <AppText
-                  variant="heading"
-                  isFigure
-                  align="right"
-                  style={styles.price}
-                >
+                <AppText variant="heading" isFigure>
                   {displayPrice}
                 </AppText>
               }
@@ -67,5 +62,4 @@ export function ProductOptions({
 const styles = StyleSheet.create({
   options: { gap: SPACE.sm },
   option: { borderWidth: 1.5 },
-  price: { maxWidth: '45%' },
 });

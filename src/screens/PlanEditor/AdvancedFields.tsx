@@ -1,6 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText, Disclosure, TextField, Toggle } from '../../components/ui';
-import { SPACE } from '../../theme';
+import { Disclosure, TextField, ToggleField } from '../../components/ui';
 import { FIELD_LABELS } from './fieldLabels';
 import { formatPromptCounter } from './formatPromptCounter';
 import type { PlanEditor } from './usePlanEditor';
@@ -12,15 +10,15 @@ interface Props {
 export function AdvancedFields({
   editor: { form, errors, updateForm, getTextFieldProps },
 }: Props) {
-  const activeOptions = [
-    form.systemPrompt !== '' && 'System prompt',
-    form.enableThinking && 'Thinking',
-    form.cooldownSeconds.trim() !== '' && 'Cooldown',
-  ].filter(Boolean);
+  const setCount = [
+    form.systemPrompt !== '',
+    form.enableThinking,
+    form.cooldownSeconds.trim() !== '',
+  ].filter(Boolean).length;
   return (
     <Disclosure
       title="More options"
-      value={activeOptions.join(', ')}
+      value={setCount === 0 ? null : `${setCount} set`}
       isForcedOpen={Boolean(errors.systemPrompt ?? errors.cooldownSeconds)}
     >
       <TextField
@@ -29,19 +27,12 @@ export function AdvancedFields({
         placeholder="None"
         counter={formatPromptCounter(form.systemPrompt)}
       />
-      <View style={styles.toggleRow}>
-        <View style={styles.toggleLabels}>
-          <AppText isBold>{FIELD_LABELS.enableThinking}</AppText>
-          <AppText variant="footnote" tone="neutral">
-            Lets reasoning models think before they answer.
-          </AppText>
-        </View>
-        <Toggle
-          label={FIELD_LABELS.enableThinking}
-          isOn={form.enableThinking}
-          onChange={enableThinking => updateForm({ enableThinking })}
-        />
-      </View>
+      <ToggleField
+        label={FIELD_LABELS.enableThinking}
+        description="Lets reasoning models think before they answer."
+        isOn={form.enableThinking}
+        onChange={enableThinking => updateForm({ enableThinking })}
+      />
       <TextField
         {...getTextFieldProps('cooldownSeconds')}
         inputMode="numeric"
@@ -51,8 +42,3 @@ export function AdvancedFields({
     </Disclosure>
   );
 }
-
-const styles = StyleSheet.create({
-  toggleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  toggleLabels: { flex: 1 },
-});

@@ -9,8 +9,11 @@ import {
   RowGroup,
   Screen,
   ScreenScroll,
+  SectionLabel,
   SplitColumns,
 } from '../../components/ui';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useRunLauncher } from '../../hooks/useRunLauncher';
 import type { ScreenProps } from '../../navigation/routes';
 import { AdvancedFields } from './AdvancedFields';
@@ -29,9 +32,11 @@ export function PlanEditorScreen({
   route,
 }: ScreenProps<'PlanEditor'>) {
   const editor = usePlanEditor(route.params ?? {});
+  const isWide = useIsWideLayout();
   const { launchPlan } = useRunLauncher();
   const openPlanMenu = usePlanMenu(editor);
   const invalidFieldsMessage = describeInvalidFields(editor.errors);
+  useAnnouncement(invalidFieldsMessage);
   return (
     <Screen
       title={editor.planId ? 'Edit plan' : 'New plan'}
@@ -49,12 +54,7 @@ export function PlanEditorScreen({
       footer={
         <>
           {invalidFieldsMessage ? (
-            <AppText
-              variant="footnote"
-              tone="danger"
-              align="center"
-              aria-live="polite"
-            >
+            <AppText variant="footnote" tone="danger" align="center">
               {invalidFieldsMessage}
             </AppText>
           ) : (
@@ -79,6 +79,7 @@ export function PlanEditorScreen({
         <SplitColumns
           first={
             <>
+              {isWide && <SectionLabel title="Plan" />}
               <PromptFields editor={editor} />
               <TargetFields editor={editor} />
             </>

@@ -1,8 +1,9 @@
+import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { buildRunRows } from '../../benchmark/plan/buildRunRows';
 import { describeContextOverflow } from '../../benchmark/plan/describeContextOverflow';
 import { estimatePlanDuration } from '../../benchmark/plan/estimatePlanDuration';
-import { AppText, Banner } from '../../components/ui';
+import { Banner, IconTile, ListRow, RowGroup } from '../../components/ui';
 import { useAppState } from '../../hooks/useAppState';
 import { formatCount, formatDuration } from '../../utils/formatQuantity';
 import type { PlanEditor } from './usePlanEditor';
@@ -34,9 +35,13 @@ export function PlanForecast({ editor: { content } }: Props) {
       {contextWarning ? (
         <Banner tone="warning" icon={TriangleAlert} message={contextWarning} />
       ) : null}
-      <AppText variant="footnote" tone="neutral" align="center">
-        {`${formatCount(measurementCount, 'measurement')} · about ${formatDuration(Math.max(1000, durationMs))}, estimated ${basis}`}
-      </AppText>
+      <RowGroup>
+        <ListRow
+          title={`About ${formatDuration(Math.max(1000, durationMs))}`}
+          subtitle={`${formatCount(measurementCount, 'measurement')}, estimated ${basis}`}
+          leading={<IconTile icon={Timer} tone="neutral" />}
+        />
+      </RowGroup>
     </>
   );
 }

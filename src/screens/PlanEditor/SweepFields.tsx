@@ -7,6 +7,7 @@ import {
 } from '../../benchmark/plan/sweepChoices';
 import { SWEEP_PARAMETER_LABELS } from '../../benchmark/plan/sweepVariants';
 import { useDialogs, type DialogOption } from '../../components/dialogs';
+import { useHasGpu } from '../../components/models';
 import { FieldFrame, ListRow } from '../../components/ui';
 import { useAppState } from '../../hooks/useAppState';
 import { SPACE } from '../../theme';
@@ -48,10 +49,7 @@ interface Props {
 export function SweepFields({ editor: { form, errors, updateForm } }: Props) {
   const dialogs = useDialogs();
   const device = useAppState('device', state => state.device);
-  const hasGpu = useAppState(
-    'device',
-    state => state.engineInfo.gpuUnavailableReason === null,
-  );
+  const hasGpu = useHasGpu();
   const { sweep } = form;
 
   async function chooseParameter() {

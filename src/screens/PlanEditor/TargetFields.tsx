@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
-import { useCallback } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import {
   AppText,
   IconTile,
@@ -18,21 +18,19 @@ interface Props {
   editor: PlanEditor;
 }
 
-export function TargetFields({ editor: { form, errors, updateForm } }: Props) {
+export function TargetFields({
+  editor: { form, errors, toggleTarget },
+}: Props) {
   const navigation = useNavigation<AppNavigation>();
   const { targetIds } = form;
   // A selected model that is no longer Ready stays listed, so that it can be deselected.
-  const models = useAppState('models', state => state.models).filter(
-    model => model.state === 'ready' || targetIds.includes(model.id),
-  );
-  const toggleTarget = useCallback(
-    (modelId: string) =>
-      updateForm({
-        targetIds: targetIds.includes(modelId)
-          ? targetIds.filter(targetId => targetId !== modelId)
-          : [...targetIds, modelId],
-      }),
-    [targetIds, updateForm],
+  const models = useAppState(
+    'models',
+    useShallow(state =>
+      state.models.filter(
+        model => model.state === 'ready' || targetIds.includes(model.id),
+      ),
+    ),
   );
   return (
     <>

@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { FIT_LABELS, FIT_TONES } from '../../components/models/fitLabels';
-import { Badge, ChoiceRow } from '../../components/ui';
-import { useAppState } from '../../hooks/useAppState';
+import { FIT_LABELS, FIT_TONES, useHasGpu } from '../../components/models';
+import { Badge, ChoiceRow, joinDetails } from '../../components/ui';
 import { useMemoryEstimator } from '../../hooks/useMemoryEstimator';
 import type { ModelTarget } from '../../types/model';
 import { formatMemorySize } from '../../utils/formatQuantity';
@@ -20,19 +19,14 @@ export const TargetRow = memo(function TargetRowContent({
   isDisabled,
   onToggle,
 }: Props) {
-  const hasGpu = useAppState(
-    'device',
-    state => state.engineInfo.gpuUnavailableReason === null,
-  );
+  const hasGpu = useHasGpu();
   const { estimatedBytes, fitLevel } = useMemoryEstimator()(model);
   const backend = hasGpu && model.gpuLayers > 0 ? 'GPU' : 'CPU';
-  const subtitle = [
+  const subtitle = joinDetails([
     model.quantization,
     backend,
     `about ${formatMemorySize(estimatedBytes)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   const badge =
     model.state === 'ready'
       ? { label: FIT_LABELS[fitLevel], tone: FIT_TONES[fitLevel] }

@@ -37,7 +37,7 @@ export function ValueChip({ label, isSelected, onPress }: Props) {
 const styles = StyleSheet.create({
   chip: {
     minHeight: MIN_TOUCH_SIZE,
-    minWidth: 56,
+    minWidth: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

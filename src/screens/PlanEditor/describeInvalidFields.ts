@@ -6,5 +6,5 @@ export function describeInvalidFields(errors: PlanFormErrors): string | null {
   const labels = Object.entries(FIELD_LABELS)
     .filter(([field]) => errors[field as keyof PlanForm])
     .map(([, label]) => label);
-  return labels.length > 0 ? `Check: ${labels.join(' · ')}` : null;
+  return labels.length > 0 ? `Correct these first: ${labels.join(', ')}` : null;
 }

@@ -27,6 +27,7 @@ export interface PlanEditor {
   content: PlanContent | null;
   errors: PlanFormErrors;
   updateForm(changes: Partial<PlanForm>): void;
+  toggleTarget(modelId: string): void;
   getTextFieldProps(name: TextFieldName): {
     label: string;
     value: string;
@@ -90,6 +91,20 @@ export function usePlanEditor(params: EditorParams): PlanEditor {
     [],
   );
 
+  const toggleTarget = useCallback(
+    (modelId: string) =>
+      setForm(previousForm => {
+        const { targetIds } = previousForm;
+        return {
+          ...previousForm,
+          targetIds: targetIds.includes(modelId)
+            ? targetIds.filter(targetId => targetId !== modelId)
+            : [...targetIds, modelId],
+        };
+      }),
+    [],
+  );
+
   function releaseGuard(navigate: () => void) {
     setSavedForm(form);
     setPendingNavigation({ navigate });
@@ -115,6 +130,7 @@ export function usePlanEditor(params: EditorParams): PlanEditor {
     content,
     errors: visibleErrors,
     updateForm,
+    toggleTarget,
     savePlan,
     releaseGuard,
     duplicatePlan() {

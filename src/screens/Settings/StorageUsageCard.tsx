@@ -27,7 +27,7 @@ export function StorageUsageCard({ usage }: Props) {
           {`${formatUsage('free')} free`}
         </AppText>
       </View>
-      <View style={[styles.bar, { backgroundColor: colors.field }]}>
+      <View style={[styles.bar, { backgroundColor: colors.divider }]}>
         {CATEGORIES.map(
           ({ key }, index) =>
             usage &&

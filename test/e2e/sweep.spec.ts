@@ -46,7 +46,7 @@ test("the best row of a thread-count sweep sets the next run's load parameters",
   // A stalled measurement is repeated, so a thread count can occur more than once.
   expect(new Set(await readThreadCounts(page))).toEqual(new Set([1, 2]));
   const bestRowLabel = await page
-    .getByRole('img', { name: 'best settings' })
+    .getByRole('img', { name: /best settings|ahead but not confirmed/ })
     .getAttribute('aria-label');
   const bestThreadCount = Number(bestRowLabel?.match(/\((\d) thread/)?.[1]);
 

@@ -1,6 +1,7 @@
 import {
   act,
   screen,
+  waitFor,
   waitForElementToBeRemoved,
 } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
@@ -73,6 +74,20 @@ describe('Run progress', () => {
     engine.releaseLoad();
     await waitForElementToBeRemoved(() =>
       screen.queryByText(/is still active/),
+    );
+  });
+
+  it('closes the question when the run ends behind it', async () => {
+    const { engine } = await startPlanFromHome({
+      targets: [{ script: { isLoadBlocked: true } }],
+    });
+    await screen.findByText(/^[1-9]\d*$/);
+    await pressButton('Back');
+    await screen.findByText('Cancel this run?');
+    engine.releaseLoad();
+    await screen.findByText('Run again', { includeHiddenElements: true });
+    await waitFor(() =>
+      expect(screen.queryByText('Cancel this run?')).toBeNull(),
     );
   });
 

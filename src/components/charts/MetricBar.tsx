@@ -1,51 +1,66 @@
-import { View } from 'react-native';
-import Svg, { G, Line, Rect } from 'react-native-svg';
-import { useColors } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, useColors } from '../../theme';
+import type { SampleStatistics } from '../../types/summary';
 
 interface Props {
-  value: number;
+  /** The median is the bar, and the range is a whisker. */
+  statistics: SampleStatistics | undefined;
   /** The value at the right end. Bars that are compared share it; the left end is 0. */
   scaleMax: number;
   color: string;
-  /** Drawn as a whisker. */
-  range?: { min: number; max: number };
 }
 
-const HEIGHT = 12;
-const BAR_SHAPE = { y: 2, height: 8, rx: 4 };
-/** Keeps a whisker at the scale's maximum inside the drawing. */
-const SCALE_WIDTH_PERCENT = 98;
+const BAR_HEIGHT = 8;
+const WHISKER_WIDTH = 1.5;
+/** The two ends of a narrower whisker would merge into one mark. */
+const MIN_WHISKER_PERCENT = 1;
 
-/** Hidden from screen readers: the enclosing row states the figure. */
-export function MetricBar({ value, scaleMax, color, range }: Props) {
+/** Has no accessible content: the enclosing row states the figure. */
+export function MetricBar({ statistics, scaleMax, color }: Props) {
   const colors = useColors();
-  const getOffset = (figure: number) =>
-    `${scaleMax > 0 ? (figure / scaleMax) * SCALE_WIDTH_PERCENT : 0}%`;
+  const getPercent = (value = 0) =>
+    scaleMax > 0 ? (value / scaleMax) * 100 : 0;
+  const minPercent = getPercent(statistics?.min);
+  const rangePercent = getPercent(statistics?.max) - minPercent;
   return (
-    <View aria-hidden>
-      <Svg width="100%" height={HEIGHT}>
-        <Rect {...BAR_SHAPE} width="100%" fill={colors.field} />
-        <Rect {...BAR_SHAPE} width={getOffset(value)} fill={color} />
-        {range && range.max > range.min && (
-          <G stroke={colors.text} strokeWidth={1.5}>
-            <Line
-              x1={getOffset(range.min)}
-              x2={getOffset(range.max)}
-              y1={HEIGHT / 2}
-              y2={HEIGHT / 2}
-            />
-            {[range.min, range.max].map(end => (
-              <Line
-                key={end}
-                x1={getOffset(end)}
-                x2={getOffset(end)}
-                y1={0}
-                y2={HEIGHT}
-              />
-            ))}
-          </G>
-        )}
-      </Svg>
+    <View style={[styles.track, { backgroundColor: colors.field }]}>
+      <View
+        style={[
+          styles.bar,
+          {
+            width: `${getPercent(statistics?.median)}%`,
+            backgroundColor: color,
+          },
+        ]}
+      />
+      {rangePercent >= MIN_WHISKER_PERCENT && (
+        <View
+          style={[
+            styles.whisker,
+            {
+              left: `${minPercent}%`,
+              width: `${rangePercent}%`,
+              borderColor: colors.text,
+            },
+          ]}
+        >
+          <View style={[styles.line, { backgroundColor: colors.text }]} />
+        </View>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { height: BAR_HEIGHT, marginVertical: 2, borderRadius: RADIUS.pill },
+  bar: { height: BAR_HEIGHT, borderRadius: RADIUS.pill },
+  whisker: {
+    position: 'absolute',
+    top: -2,
+    bottom: -2,
+    justifyContent: 'center',
+    borderLeftWidth: WHISKER_WIDTH,
+    borderRightWidth: WHISKER_WIDTH,
+  },
+  line: { height: WHISKER_WIDTH },
+});

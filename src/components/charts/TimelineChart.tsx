@@ -1,9 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Path } from 'react-native-svg';
 import type { Timeline } from '../../benchmark/analysis/buildTimeline';
-import { SPACE } from '../../theme';
+import { getSeriesColor, SPACE, useColors } from '../../theme';
 import { formatDuration, formatNumber } from '../../utils/formatQuantity';
 import { AppText } from '../ui';
-import { GRID_FRACTIONS, PLOT_HEIGHT, TimelinePlot } from './TimelinePlot';
+import {
+  buildLinePath,
+  buildStepPath,
+  type PlotScale,
+} from './timelineGeometry';
+import { AXIS_WIDTH, TimelinePlot } from './TimelinePlot';
 
 interface Props {
   timeline: Timeline;
@@ -11,79 +18,100 @@ interface Props {
   label: string;
 }
 
-/** Rounds up to a value of 2 or more whose half is also a round integer. */
-function getAxisMax(maxValue: number): number {
-  const half = Math.max(maxValue / 2, 1);
-  const magnitude = 10 ** Math.floor(Math.log10(half));
-  const step = Math.max(magnitude / 2, 1);
-  return Math.ceil(half / step) * step * 2;
+const TIME_LABEL_ALIGNMENTS = [undefined, 'center', 'right'] as const;
+
+/** Returns the start, middle and end of the axis. Whole minutes are too coarse under ten of them. */
+function listTimeLabels(durationMs: number): string[] {
+  const fractionDigits = durationMs < 10_000 ? 1 : 0;
+  const formatTime = (timeMs: number) =>
+    durationMs < 600_000
+      ? `${formatNumber(timeMs / 1000, fractionDigits)} s`
+      : formatDuration(timeMs);
+  return ['0', formatTime(durationMs / 2), formatTime(durationMs)];
 }
 
-/** Whole minutes are too coarse for an axis under ten minutes. */
-function formatAxisTime(durationMs: number): string {
-  const seconds = durationMs / 1000;
-  return seconds < 600
-    ? `${formatNumber(seconds, seconds < 10 ? 1 : 0)} s`
-    : formatDuration(durationMs);
-}
-
-function Axis({ max, align }: { max: number; align?: 'right' }) {
-  return (
-    <View style={styles.axis}>
-      {GRID_FRACTIONS.map(fraction => (
-        <AppText
-          key={fraction}
-          variant="caption"
-          tone="neutral"
-          align={align}
-          isFigure
-        >
-          {formatNumber(max * fraction)}
-        </AppText>
-      ))}
-    </View>
-  );
-}
-
-/** Speed on the left axis and memory on the right, both from zero. */
+/** Speed above memory, on one time axis. */
 export function TimelineChart({ timeline, label }: Props) {
-  const speedAxisMax = getAxisMax(timeline.maxTokensPerSec);
-  const memoryAxisMax = getAxisMax(timeline.maxMemoryMB);
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const { speedLines, memoryLine, durationMs } = timeline;
+  const marginLeft = AXIS_WIDTH * useWindowDimensions().fontScale;
+
+  // One path for each color, because every path is a native view.
+  function renderSpeed(scale: PlotScale) {
+    const seriesIndexes = new Set(speedLines.map(line => line.seriesIndex));
+    const hasOnlyDots = speedLines.every(line => line.points.length === 1);
+    return [...seriesIndexes].map(seriesIndex => (
+      <Path
+        key={seriesIndex}
+        d={speedLines
+          .filter(line => line.seriesIndex === seriesIndex)
+          .map(line => buildLinePath(line.points, scale))
+          .join('')}
+        fill="none"
+        stroke={getSeriesColor(colors, seriesIndex)}
+        strokeWidth={hasOnlyDots ? 5 : 2.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    ));
+  }
+
   return (
-    <View accessible role="img" aria-label={label}>
-      <Ends start="tok/s" end="MB" />
-      <View style={styles.body}>
-        <Axis max={speedAxisMax} align="right" />
-        <View style={styles.plot}>
-          <TimelinePlot
-            timeline={timeline}
-            speedAxisMax={speedAxisMax}
-            memoryAxisMax={memoryAxisMax}
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={styles.chart}
+    >
+      <TimelinePlot
+        timeline={timeline}
+        title="Speed, tok/s"
+        maxValue={timeline.maxTokensPerSec}
+        width={width}
+        height={124}
+        gridFractions={[1, 0.5, 0]}
+        renderSeries={renderSpeed}
+      />
+      <TimelinePlot
+        timeline={timeline}
+        title="Memory, MB"
+        maxValue={timeline.maxMemoryMB}
+        width={width}
+        height={52}
+        gridFractions={[1, 0]}
+        renderSeries={scale => (
+          <Path
+            d={buildStepPath(memoryLine, scale)}
+            fill={colors.mutedText}
+            fillOpacity={0.2}
+            stroke={colors.mutedText}
           />
-          <Ends start="0 s" end={formatAxisTime(timeline.durationMs)} />
-        </View>
-        <Axis max={memoryAxisMax} />
+        )}
+      />
+      <View style={[styles.timeAxis, { marginLeft }]}>
+        {listTimeLabels(durationMs).map((timeLabel, index) => (
+          <AppText
+            key={index}
+            variant="caption"
+            tone="neutral"
+            align={TIME_LABEL_ALIGNMENTS[index]}
+            style={styles.timeLabel}
+          >
+            {timeLabel}
+          </AppText>
+        ))}
       </View>
     </View>
   );
 }
 
-function Ends({ start, end }: { start: string; end: string }) {
-  return (
-    <View style={styles.ends}>
-      <AppText variant="caption" tone="neutral">
-        {start}
-      </AppText>
-      <AppText variant="caption" tone="neutral">
-        {end}
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  body: { flexDirection: 'row', gap: SPACE.sm, marginTop: SPACE.xs },
-  axis: { height: PLOT_HEIGHT, justifyContent: 'space-between' },
-  plot: { flex: 1 },
-  ends: { flexDirection: 'row', justifyContent: 'space-between' },
+  chart: { gap: SPACE.sm },
+  timeAxis: {
+    flexDirection: 'row',
+    marginTop: -SPACE.sm,
+  },
+  timeLabel: { flex: 1 },
 });

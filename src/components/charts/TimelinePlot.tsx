@@ -1,95 +1,89 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Path, Rect } from 'react-native-svg';
-import type {
-  Timeline,
-  TimelinePoint,
-} from '../../benchmark/analysis/buildTimeline';
-import { THERMAL_TONES } from '../../constants/thermalLabels';
-import { getSeriesColor, getToneColors, useColors } from '../../theme';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+import type { Timeline } from '../../benchmark/analysis/buildTimeline';
+import { SPACE, useColors } from '../../theme';
+import { formatNumber } from '../../utils/formatQuantity';
+import { AppText } from '../ui';
+import { getBandFill } from './thermalBandFill';
+import { getAxisMax, type PlotScale } from './timelineGeometry';
 
 interface Props {
   timeline: Timeline;
-  speedAxisMax: number;
-  memoryAxisMax: number;
+  title: string;
+  maxValue: number;
+  /** Includes the axis labels; 0 before the first layout. */
+  width: number;
+  /** At normal text size. */
+  height: number;
+  /** The heights of the grid lines as fractions of the axis, from the top. */
+  gridFractions: number[];
+  renderSeries(scale: PlotScale): ReactNode;
 }
 
-export const PLOT_HEIGHT = 132;
+export const AXIS_WIDTH = 42;
 /** Keeps the strokes inside the drawing, and the grid level with the axis labels. */
 const VERTICAL_INSET = 7;
 const HORIZONTAL_INSET = 3;
-export const GRID_FRACTIONS = [1, 0.5, 0];
 
-function getY(fraction: number): number {
-  return VERTICAL_INSET + (1 - fraction) * (PLOT_HEIGHT - 2 * VERTICAL_INSET);
-}
-
-export function TimelinePlot({ timeline, speedAxisMax, memoryAxisMax }: Props) {
+/** One zero-based value axis over the run's time, with the thermal bands behind it. */
+export function TimelinePlot(props: Props) {
+  const { timeline, title, gridFractions } = props;
+  const { fontScale } = useWindowDimensions();
+  const axisWidth = AXIS_WIDTH * fontScale;
+  const width = props.width - axisWidth;
+  const height = props.height * fontScale;
+  const inset = VERTICAL_INSET * fontScale;
   const colors = useColors();
-  const [width, setWidth] = useState(0);
+  const axisMax = getAxisMax(props.maxValue);
   const getX = (timeMs: number) =>
     HORIZONTAL_INSET +
     (timeMs / Math.max(timeline.durationMs, 1)) *
       (width - 2 * HORIZONTAL_INSET);
-  const buildPath = (points: TimelinePoint[], axisMax: number) => {
-    const coordinates = points.map(
-      ({ timeMs, value }) =>
-        `${getX(timeMs).toFixed(1)} ${getY(value / axisMax).toFixed(1)}`,
-    );
-    // The closing stub makes a single point visible.
-    return `M${coordinates.join('L')}h0.1`;
-  };
+  const getY = (value: number) =>
+    inset + (1 - value / axisMax) * (height - 2 * inset);
+  const gridValues = gridFractions.map(fraction => fraction * axisMax);
   return (
-    <View
-      style={styles.plot}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-    >
-      {width > 0 && (
-        <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
-          {timeline.thermalBands.map(({ state, startMs, endMs }, index) => (
-            <Rect
-              key={index}
-              x={getX(startMs)}
-              y={getY(1)}
-              width={Math.max(getX(endMs) - getX(startMs), 2)}
-              height={getY(0) - getY(1)}
-              fill={getToneColors(colors, THERMAL_TONES[state]).background}
-            />
+    <View style={styles.container}>
+      <AppText variant="caption" tone="neutral">
+        {title}
+      </AppText>
+      <View style={[styles.body, { height }]}>
+        <View style={styles.axis}>
+          {gridValues.map(value => (
+            <AppText key={value} variant="caption" tone="neutral" isFigure>
+              {formatNumber(value)}
+            </AppText>
           ))}
-          {GRID_FRACTIONS.map(fraction => (
-            <Line
-              key={fraction}
-              x1={0}
-              x2={width}
-              y1={getY(fraction)}
-              y2={getY(fraction)}
+        </View>
+        {width > 0 && (
+          <Svg width={width} height={height} style={styles.drawing}>
+            {timeline.thermalBands.map(({ state, startMs, endMs }, index) => (
+              <Rect
+                key={index}
+                x={getX(startMs)}
+                y={getY(axisMax)}
+                width={Math.max(getX(endMs) - getX(startMs), 2)}
+                height={getY(0) - getY(axisMax)}
+                fill={getBandFill(colors, state)}
+              />
+            ))}
+            <Path
+              d={gridValues.map(value => `M0 ${getY(value)}H${width}`).join('')}
               stroke={colors.divider}
             />
-          ))}
-          <Path
-            d={`${buildPath(timeline.memoryLine, memoryAxisMax)}V${getY(0)}H${getX(timeline.memoryLine[0]?.timeMs ?? 0)}Z`}
-            fill={colors.mutedText}
-            fillOpacity={0.12}
-            stroke={colors.mutedText}
-            strokeOpacity={0.25}
-          />
-          {timeline.speedLines.map(({ seriesIndex, points }, index) => (
-            <Path
-              key={index}
-              d={buildPath(points, speedAxisMax)}
-              fill="none"
-              stroke={getSeriesColor(colors, seriesIndex)}
-              strokeWidth={points.length === 1 ? 5 : 2}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          ))}
-        </Svg>
-      )}
+            {props.renderSeries({ getX, getY })}
+          </Svg>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plot: { height: PLOT_HEIGHT },
+  container: { gap: SPACE.xs },
+  body: { flexDirection: 'row' },
+  axis: { justifyContent: 'space-between' },
+  // Out of the layout, so that the previous width cannot hold the card open after a rotation.
+  drawing: { position: 'absolute', right: 0 },
 });

@@ -1,6 +1,6 @@
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import { isComparableCount } from '../../benchmark/compare/compareRuns';
-import { ComparisonView } from '../../components/history/ComparisonView';
+import { ComparisonView } from '../../components/history/compare/ComparisonView';
 import { ExportButton } from '../../components/history/ExportButton';
 import { HistoryLockedMessage } from '../../components/history/HistoryLockedMessage';
 import { RunsErrorMessage } from '../../components/history/RunsErrorMessage';
@@ -23,7 +23,7 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>) {
 
   function renderContent() {
     if (state.status === 'loading') {
-      return <LoadingMessage message="Loading runs" />;
+      return <LoadingMessage message="Loading runs…" />;
     }
     if (state.status === 'error') {
       return <RunsErrorMessage message={state.message} onRetry={loadRuns} />;

@@ -8,13 +8,15 @@ type RunsState =
   | { status: 'error'; message: string }
   | { status: 'loaded'; runs: BenchmarkRun[] };
 
+const LOADING_STATE: RunsState = { status: 'loading' };
+
 /** Loads those of `runIds` that are stored and readable. */
 export function useStoredRuns(runIds: string[]) {
   const getRun = useAppState('history', history => history.getRun);
-  const [state, setState] = useState<RunsState>({ status: 'loading' });
+  const [state, setState] = useState<RunsState>(LOADING_STATE);
 
   const loadRuns = useCallback(async () => {
-    setState({ status: 'loading' });
+    setState(LOADING_STATE);
     try {
       const runs = await Promise.all(runIds.map(getRun));
       setState({ status: 'loaded', runs: runs.filter(run => run !== null) });

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isComparableCount } from '../../benchmark/compare/compareRuns';
-import { ComparisonView } from '../../components/history/ComparisonView';
+import { ComparisonView } from '../../components/history/compare/ComparisonView';
 import { ExportButton } from '../../components/history/ExportButton';
 import { IconButton, Screen, ScreenScroll } from '../../components/ui';
 import { useAppState } from '../../hooks/useAppState';
@@ -54,9 +54,22 @@ export function RunBrowser({ navigation }: Props) {
         : navigation.navigate('Results', { runId: id }),
     [activeRunId, navigation],
   );
-  const showRun = useCallback(
-    (run: BenchmarkRun) => (isWide ? setDetailRunId(run.id) : openRun(run)),
-    [isWide, openRun],
+  // A ref keeps `pressRun` stable, so that starting a selection renders one row again and not all.
+  const hasSelectionRef = useRef(false);
+  useEffect(() => {
+    hasSelectionRef.current = hasSelection;
+  }, [hasSelection]);
+  const pressRun = useCallback(
+    (run: BenchmarkRun) => {
+      if (hasSelectionRef.current) {
+        toggleRun(run);
+      } else if (isWide) {
+        setDetailRunId(run.id);
+      } else {
+        openRun(run);
+      }
+    },
+    [isWide, openRun, toggleRun],
   );
 
   return (
@@ -98,7 +111,7 @@ export function RunBrowser({ navigation }: Props) {
             selectedRuns={selectedRuns}
             highlightedRuns={isWide ? detailRuns : []}
             activeRunId={activeRunId}
-            onOpen={hasSelection ? toggleRun : showRun}
+            onOpen={pressRun}
             onToggle={toggleRun}
             onDelete={deleteRuns}
           />
@@ -109,13 +122,7 @@ export function RunBrowser({ navigation }: Props) {
               {isComparing ? (
                 <ComparisonView runs={selectedRuns} isSingleColumn />
               ) : (
-                detailRun && (
-                  <RunSummary
-                    key={detailRun.id}
-                    run={detailRun}
-                    onOpenResults={() => openRun(detailRun)}
-                  />
-                )
+                detailRun && <RunSummary run={detailRun} onOpen={openRun} />
               )}
             </ScreenScroll>
           </View>

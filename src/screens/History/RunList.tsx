@@ -32,13 +32,17 @@ export function RunList({
     if (errorMessage !== null) {
       return <RunsErrorMessage message={errorMessage} onRetry={loadNextPage} />;
     }
-    return isComplete ? null : <LoadingMessage message="Loading runs" />;
+    return isComplete ? null : <LoadingMessage message="Loading runs…" />;
   }
 
   return (
     <ScreenList
       aria-label="Saved runs"
       data={runs}
+      // A swipeable row is costly to mount, so few are kept beyond the visible ones.
+      initialNumToRender={7}
+      maxToRenderPerBatch={3}
+      windowSize={3}
       keyExtractor={run => run.id}
       onEndReached={errorMessage === null ? loadNextPage : null}
       ListHeaderComponent={header}

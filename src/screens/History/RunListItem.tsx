@@ -2,6 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeConclusion } from '../../benchmark/analysis/describeConclusion';
 import { RUN_STATUS_BADGES } from '../../components/history/runStatusBadge';
+import { formatLeaderSpeed } from '../../components/results/formatLeaderSpeed';
+import { RowLine } from '../../components/results/RowLine';
 import {
   AppText,
   Badge,
@@ -13,6 +15,7 @@ import {
 import { RADIUS, SPACE, useColors } from '../../theme';
 import type { BenchmarkRun } from '../../types/run';
 import { formatDateTime, formatTime } from '../../utils/formatDate';
+import { formatCount } from '../../utils/formatQuantity';
 
 interface Props {
   run: BenchmarkRun;
@@ -37,7 +40,16 @@ export const RunListItem = memo(function RunListItemContent({
 }: Props) {
   const colors = useColors();
   const badge = RUN_STATUS_BADGES[run.status];
-  const subtitle = `${formatTime(run.startedAt)} · ${describeConclusion(run).title}`;
+  const conclusion = describeConclusion(run);
+  const isProblem =
+    conclusion.tone === 'danger' || conclusion.tone === 'warning';
+  const facts = [
+    formatTime(run.startedAt),
+    formatCount(new Set(run.rows.map(row => row.targetId)).size, 'target'),
+    formatLeaderSpeed(run),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const runLabel = `${run.planNameSnapshot}, ${formatDateTime(run.startedAt)}`;
   const deleteRun = () => onDelete([run]);
   const colorStyle = {
@@ -62,20 +74,27 @@ export const RunListItem = memo(function RunListItemContent({
           <SelectionMark isSelected={isSelected} />
         </Touchable>
         <Touchable
-          aria-label={`${run.planNameSnapshot}, ${badge.label}, ${subtitle}`}
+          aria-label={`${run.planNameSnapshot}, ${badge.label}, ${facts} · ${conclusion.title}`}
           {...(!isActive && createDeleteActionProps(deleteRun))}
           onPress={() => onOpen(run)}
           style={styles.content}
         >
-          <View style={styles.titleRow}>
-            <AppText isBold numberOfLines={2} style={styles.title}>
-              {run.planNameSnapshot}
+          <AppText isBold numberOfLines={2}>
+            {run.planNameSnapshot}
+          </AppText>
+          <AppText
+            variant="footnote"
+            tone={isProblem ? conclusion.tone : undefined}
+            numberOfLines={2}
+          >
+            {conclusion.title}
+          </AppText>
+          <RowLine>
+            <AppText variant="caption" tone="neutral" isFigure>
+              {facts}
             </AppText>
             <Badge {...badge} />
-          </View>
-          <AppText variant="footnote" tone="neutral" numberOfLines={2}>
-            {subtitle}
-          </AppText>
+          </RowLine>
         </Touchable>
       </View>
     </SwipeToDelete>
@@ -95,6 +114,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
     paddingRight: SPACE.lg,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  title: { flex: 1 },
 });

@@ -1,19 +1,21 @@
+import { memo } from 'react';
 import { listRowReports } from '../../benchmark/analysis/rowReports';
+import { ConclusionCard } from '../../components/results/ConclusionCard';
+import { TimingCard } from '../../components/results/TimingCard';
 import { ListRow, RowGroup } from '../../components/ui';
 import type { BenchmarkRun } from '../../types/run';
 import { formatDateTime } from '../../utils/formatDate';
-import { ConclusionCard } from '../Results/ConclusionCard';
-import { TimingCard } from '../Results/TimingCard';
-import { useRunDetail } from '../Results/useRunDetail';
 
 interface Props {
   run: BenchmarkRun;
-  onOpenResults: () => void;
+  onOpen: (run: BenchmarkRun) => void;
 }
 
-/** The top of Results, as a preview beside the list. */
-export function RunSummary({ run, onOpenResults }: Props) {
-  const { state } = useRunDetail(run.id);
+/** The top of Results, as a preview beside the list. It needs no further read. */
+export const RunSummary = memo(function RunSummaryContent({
+  run,
+  onOpen,
+}: Props) {
   return (
     <>
       <RowGroup>
@@ -21,15 +23,11 @@ export function RunSummary({ run, onOpenResults }: Props) {
           title="Open full results"
           subtitle={`${run.environment.device.modelName} · ${formatDateTime(run.startedAt)}`}
           hasChevron
-          onPress={onOpenResults}
+          onPress={() => onOpen(run)}
         />
       </RowGroup>
       <ConclusionCard run={run} />
-      <TimingCard
-        run={run}
-        reports={listRowReports(run)}
-        results={state.status === 'loaded' ? state.results : null}
-      />
+      <TimingCard run={run} reports={listRowReports(run)} />
     </>
   );
-}
+});

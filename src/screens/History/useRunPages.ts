@@ -3,7 +3,7 @@ import { useAppState } from '../../hooks/useAppState';
 import type { BenchmarkRun } from '../../types/run';
 import { getErrorMessage } from '../../utils/errors';
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 20;
 
 interface PageState {
   runs: BenchmarkRun[];

@@ -1,3 +1,4 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import type { BenchmarkRun } from '../../types/run';
 
@@ -13,5 +14,9 @@ export function useRunSelection(runs: BenchmarkRun[]) {
       ids.includes(id) ? ids.filter(otherId => otherId !== id) : [...ids, id],
     );
   }, []);
-  return { selectedRuns, toggleRun, clearSelection: () => setSelectedIds([]) };
+  const clearSelection = () => setSelectedIds([]);
+  // Back ends the selection. A screen above must still be able to close History.
+  const isFocused = useIsFocused();
+  usePreventRemove(isFocused && selectedRuns.length > 0, clearSelection);
+  return { selectedRuns, toggleRun, clearSelection };
 }

@@ -4,41 +4,57 @@ import {
   getRowReport,
   type RowReport,
 } from '../../benchmark/analysis/rowReports';
-import { AppText, Card } from '../../components/ui';
+import { CardTitle } from '../../components/results/CardTitle';
+import { RowHeader } from '../../components/results/RowHeader';
+import { AppText, Card, EqualColumns } from '../../components/ui';
 import { SPACE } from '../../theme';
 import type { BenchmarkRun } from '../../types/run';
+import type { SweepRanking } from '../../types/summary';
 import { ApplySettingsButton } from './ApplySettingsButton';
-import { CardTitle } from './CardTitle';
-import { RowName } from './RowName';
 
 interface Props {
   run: BenchmarkRun;
   reports: RowReport[];
 }
 
-/** Each target's best row in a sweep. */
+function describeLead(ranking: SweepRanking, reports: RowReport[]): string {
+  const { title, detail } = describeSweepRanking(ranking, reports);
+  const isDecided = ranking.verdict === 'significant' || !ranking.rival;
+  return isDecided ? detail : `${title}. ${detail}`;
+}
+
+/** The conclusion of a sweep: each target's leading row. */
 export function BestSettingsCard({ run, reports }: Props) {
   const { sweepRankings } = run.comparison;
   if (sweepRankings.length === 0) {
     return null;
   }
+  // The conclusion above already describes the sweep of a single target.
+  const isDescribedAbove =
+    run.status === 'completed' &&
+    sweepRankings.length === 1 &&
+    sweepRankings[0]?.rival;
   return (
     <Card>
       <CardTitle title="Best settings" />
-      {sweepRankings.map(ranking => {
-        const report = getRowReport(reports, ranking.leaderRowIndex);
-        const { title, detail } = describeSweepRanking(ranking, reports);
-        const isDecided = ranking.verdict === 'significant' || !ranking.rival;
-        return (
-          <View key={ranking.leaderRowIndex} style={styles.target}>
-            <RowName row={report.row} />
-            <AppText variant="footnote" tone="neutral">
-              {isDecided ? detail : `${title}. ${detail}`}
-            </AppText>
-            <ApplySettingsButton report={report} />
-          </View>
-        );
-      })}
+      <EqualColumns minColumnWidth={300}>
+        {sweepRankings.map(ranking => {
+          const report = getRowReport(reports, ranking.leaderRowIndex);
+          return (
+            <View key={ranking.leaderRowIndex} style={styles.target}>
+              <View accessible style={styles.target}>
+                <RowHeader row={report.row} />
+                {!isDescribedAbove && (
+                  <AppText variant="footnote" tone="neutral">
+                    {describeLead(ranking, reports)}
+                  </AppText>
+                )}
+              </View>
+              <ApplySettingsButton report={report} />
+            </View>
+          );
+        })}
+      </EqualColumns>
     </Card>
   );
 }

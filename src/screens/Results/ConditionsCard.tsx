@@ -1,17 +1,8 @@
-import {
-  AppText,
-  CodeBox,
-  DetailRow,
-  Disclosure,
-  RowGroup,
-} from '../../components/ui';
+import { AppText, DetailRow, Disclosure, RowGroup } from '../../components/ui';
 import type { PlanSettings } from '../../types/plan';
 import type { BenchmarkRun, RunEnvironment } from '../../types/run';
-import {
-  formatDuration,
-  formatNumber,
-  MISSING_VALUE,
-} from '../../utils/formatQuantity';
+import { formatDuration, formatNumber } from '../../utils/formatQuantity';
+import { OutputText } from './OutputText';
 
 interface Props {
   run: BenchmarkRun;
@@ -21,7 +12,7 @@ function formatBattery({ powerStart, powerEnd }: RunEnvironment): string {
   const levels = [powerStart.batteryLevel, powerEnd?.batteryLevel]
     .filter(level => typeof level === 'number')
     .map(level => `${formatNumber(level * 100)}%`);
-  return levels.length > 0 ? levels.join(' to ') : 'Not reported';
+  return levels.length > 0 ? [...new Set(levels)].join(' to ') : 'Not reported';
 }
 
 function formatFlag(atStart: boolean, atEnd = atStart): string {
@@ -34,7 +25,7 @@ function formatFlag(atStart: boolean, atEnd = atStart): string {
 function listConditions(environment: RunEnvironment) {
   const { device, powerStart, powerEnd } = environment;
   return Object.entries({
-    Device: `${device.modelName} · ${formatNumber(device.totalRamMB)} MB`,
+    Device: `${device.modelName} · ${formatNumber(device.totalRamMB)} MB RAM`,
     System: `${device.osName} ${device.osVersion}`,
     Battery: formatBattery(environment),
     Charging: formatFlag(powerStart.isCharging, powerEnd?.isCharging),
@@ -44,7 +35,7 @@ function listConditions(environment: RunEnvironment) {
     ),
     App: `${environment.appVersion} · ${environment.isDebugBuild ? 'debug' : 'release'} build`,
     Engine: environment.engineVersion,
-    'Engine features': environment.engineSystemInfo ?? MISSING_VALUE,
+    'Engine features': environment.engineSystemInfo ?? 'Not reported',
   });
 }
 
@@ -93,13 +84,13 @@ export function ConditionsCard({ run }: Props) {
             <AppText variant="footnote" tone="neutral">
               System prompt
             </AppText>
-            <CodeBox>{planSettings.systemPrompt}</CodeBox>
+            <OutputText text={planSettings.systemPrompt} />
             <AppText variant="footnote" tone="neutral">
               Prompt
             </AppText>
           </>
         )}
-        <CodeBox>{promptSnapshot}</CodeBox>
+        <OutputText text={promptSnapshot} />
         {renderEntries(listPlanSettings(planSettings))}
       </Disclosure>
     </RowGroup>

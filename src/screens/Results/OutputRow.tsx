@@ -7,17 +7,13 @@ import {
   OUTPUT_DEFECT_LABELS,
   STOP_REASON_LABELS,
 } from '../../benchmark/metrics/resultLabels';
-import {
-  AppText,
-  Disclosure,
-  SegmentedControl,
-  SeriesDot,
-} from '../../components/ui';
+import { AppText, Disclosure, SeriesDot } from '../../components/ui';
 import { SPACE, useColors } from '../../theme';
 import type { TargetResult } from '../../types/result';
 import type { TargetSummary } from '../../types/summary';
 import { formatCount, formatNumber } from '../../utils/formatQuantity';
 import { CopyButton } from './CopyButton';
+import { OutputSelector } from './OutputSelector';
 import { OutputText } from './OutputText';
 
 interface Props {
@@ -45,6 +41,13 @@ function describeEnding({ outputTokens, stopReason }: TargetResult): string {
   return stopReason ? `${length} · ${STOP_REASON_LABELS[stopReason]}` : length;
 }
 
+function describeRepeat(result: TargetResult, firstResult: TargetResult) {
+  const label = `Repeat ${result.repeatIndex + 1}`;
+  const isSame = result.outputText === firstResult.outputText;
+  const relation = isSame ? 'Same as the first' : 'Differs from the first';
+  return result === firstResult ? { label } : { label, description: relation };
+}
+
 export function OutputRow({ report, results, isInitiallyExpanded }: Props) {
   const colors = useColors();
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -68,16 +71,14 @@ export function OutputRow({ report, results, isInitiallyExpanded }: Props) {
       isInitiallyExpanded={isInitiallyExpanded}
     >
       {difference && (
-        <SegmentedControl
-          label={`Repeat of ${label}`}
-          role="tab"
-          options={results.map(({ repeatIndex }, index) => ({
-            value: index,
-            label: `#${repeatIndex + 1}`,
-          }))}
-          value={selectedIndex}
-          onChange={setSelectedIndex}
-        />
+        <View style={styles.selector}>
+          <OutputSelector
+            title={`Output of ${label}`}
+            options={results.map(option => describeRepeat(option, firstResult))}
+            selectedIndex={selectedIndex}
+            onSelect={setSelectedIndex}
+          />
+        </View>
       )}
       <OutputText
         text={result.outputText}
@@ -101,7 +102,8 @@ export function OutputRow({ report, results, isInitiallyExpanded }: Props) {
 }
 
 const styles = StyleSheet.create({
-  // The copy button's 44 pt touch area overlaps the surrounding padding.
+  // The 44 pt touch areas overlap the surrounding padding.
+  selector: { marginVertical: -SPACE.md },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

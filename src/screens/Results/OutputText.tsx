@@ -1,68 +1,72 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, CodeBox, TextButton } from '../../components/ui';
-import { SPACE, useColors } from '../../theme';
-import { formatCount } from '../../utils/formatQuantity';
+import { AppText, TextButton } from '../../components/ui';
+import { RADIUS, SPACE, useColors } from '../../theme';
+import { findExcerpt, splitIntoBlocks, type TextRange } from './textBlocks';
 
 interface Props {
   text: string;
-  /** The word at this index is highlighted. */
+  /** The word at this index is highlighted, and the excerpt contains it. */
   differenceIndex?: number | null;
 }
 
-/** Laying out a 4,096-token output is slow, so the rest waits for a tap. */
-const PREVIEW_LENGTH = 600;
 const FIRST_WORD_PATTERN = /^\s*\S{0,24}/u;
 
-/** Moves `index` past the second half of a surrogate pair. */
-function alignToCharacter(text: string, index: number): number {
-  return /[\uDC00-\uDFFF]/.test(text.charAt(index)) ? index + 1 : index;
-}
-
-export function OutputText({ text, differenceIndex = null }: Props) {
+/** A prompt or an output: an excerpt, and the whole text on request. */
+export function OutputText({ text, differenceIndex }: Props) {
   const colors = useColors();
   const [isComplete, setIsComplete] = useState(false);
-  const markStart = differenceIndex ?? 0;
-  const markEnd =
-    differenceIndex === null
-      ? 0
-      : markStart +
-        (text.slice(markStart).match(FIRST_WORD_PATTERN)?.[0].length ?? 0);
-  const previewEnd = alignToCharacter(text, markEnd + PREVIEW_LENGTH);
-  const isLong = text.length > previewEnd;
+  const excerpt = findExcerpt(text, differenceIndex ?? 0);
+  const hasTextBefore = excerpt.start > 0;
+  const hasTextAfter = excerpt.end < text.length;
+
+  function renderRange({ start, end }: TextRange) {
+    // The end of a block already breaks the line, and an ellipsis stays on the last one.
+    const content = text
+      .slice(start, end)
+      .replace(isComplete ? /\n$/ : /\n+$/, '');
+    // Texts with no common start have nothing worth highlighting.
+    if (!differenceIndex || differenceIndex < start || differenceIndex >= end) {
+      return content;
+    }
+    const rest = content.slice(differenceIndex - start);
+    const word = rest.match(FIRST_WORD_PATTERN)?.[0] ?? '';
+    return (
+      <>
+        {content.slice(0, differenceIndex - start)}
+        <AppText
+          variant="code"
+          tone="warning"
+          style={[styles.mark, { backgroundColor: colors.warningTint }]}
+        >
+          {word}
+        </AppText>
+        {rest.slice(word.length)}
+      </>
+    );
+  }
+
   return (
     <View>
-      <CodeBox>
+      <View style={[styles.box, { backgroundColor: colors.field }]}>
         {text.trim() === '' ? (
           <AppText variant="footnote" tone="neutral">
             The model wrote no text.
           </AppText>
         ) : (
-          <>
-            {text.slice(0, markStart)}
-            {markEnd > 0 && (
-              <AppText
-                variant="code"
-                tone="warning"
-                style={[styles.mark, { backgroundColor: colors.warningTint }]}
-              >
-                {text.slice(markStart, markEnd)}
-              </AppText>
-            )}
-            {isLong && !isComplete
-              ? `${text.slice(markEnd, previewEnd)}…`
-              : text.slice(markEnd)}
-          </>
+          (isComplete ? splitIntoBlocks(text) : [excerpt]).map(range => (
+            <AppText key={range.start} variant="code" selectable>
+              {!isComplete && hasTextBefore && '…'}
+              {renderRange(range)}
+              {!isComplete && hasTextAfter && '…'}
+            </AppText>
+          ))
         )}
-      </CodeBox>
-      {isLong && (
+      </View>
+      {(hasTextBefore || hasTextAfter) && (
         <View style={styles.action}>
           <TextButton
-            label={
-              isComplete
-                ? 'Show less'
-                : `Show all ${formatCount(text.length, 'character')}`
-            }
+            label={isComplete ? 'Show less' : 'Show all'}
             onPress={() => setIsComplete(!isComplete)}
           />
         </View>
@@ -72,6 +76,7 @@ export function OutputText({ text, differenceIndex = null }: Props) {
 }
 
 const styles = StyleSheet.create({
+  box: { padding: SPACE.md, borderRadius: RADIUS.sm },
   mark: { textDecorationLine: 'underline' },
   action: { alignItems: 'flex-start', marginBottom: -SPACE.md },
 });

@@ -9,8 +9,11 @@ import { BACKEND_LABELS } from '../../benchmark/metrics/resultLabels';
 import { THERMAL_LABELS } from '../../constants/thermalLabels';
 import type { TargetResult } from '../../types/result';
 import { formatDuration } from '../../utils/formatQuantity';
-import { FigureTable, type FigureTableRow } from './FigureTable';
-import { ROW_TIMING_KEYS } from './rowText';
+import {
+  FigureTable,
+  type FigureTableRow,
+} from '../../components/charts/FigureTable';
+import { ROW_TIMING_KEYS } from '../../components/results/rowText';
 
 interface Props {
   /** One row's results, in repeat order. */
@@ -47,7 +50,7 @@ function buildTableRow(result: TargetResult): FigureTableRow {
   );
   return {
     heading,
-    cells: COLUMN_KEYS.map(key => formatMetric(key, result[key])),
+    cells: COLUMN_KEYS.map(key => ({ text: formatMetric(key, result[key]) })),
     remark,
     sentence: `Repeat ${heading}: ${spokenFigures.join(', ')}. ${remark}`,
   };
@@ -57,7 +60,7 @@ export function RepeatTable({ results }: Props) {
   return (
     <FigureTable
       title="#"
-      headingFlex={0.35}
+      headingWidth={16}
       columnTitles={COLUMN_KEYS.map(
         key => `${METRICS[key].label}\n${METRICS[key].unit}`,
       )}

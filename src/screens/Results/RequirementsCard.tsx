@@ -8,15 +8,28 @@ import {
 import type { RowReport } from '../../benchmark/analysis/rowReports';
 import { formatMetricWithUnit } from '../../benchmark/metrics/formatMetric';
 import { METRICS } from '../../benchmark/metrics/metricDefinitions';
-import { AppText, Badge, Card } from '../../components/ui';
+import { OUTPUT_DEFECT_LABELS } from '../../benchmark/metrics/resultLabels';
+import { AppText, Badge, Card, DetailRow, Divider } from '../../components/ui';
 import { SPACE } from '../../theme';
 import type { BenchmarkRun } from '../../types/run';
-import { CardTitle } from './CardTitle';
-import { RowName } from './RowName';
+import type { TargetSummary } from '../../types/summary';
+import { CardTitle } from '../../components/results/CardTitle';
+import { RowHeader } from '../../components/results/RowHeader';
 
 interface Props {
   run: BenchmarkRun;
   reports: RowReport[];
+}
+
+function getVerdictBadge({ missedRequirements, output }: TargetSummary) {
+  if (missedRequirements.length > 0) {
+    const label = `Misses ${missedRequirements.length}`;
+    return { label, tone: 'danger', icon: X } as const;
+  }
+  // A row with unusable output is never recommended, whatever its figures.
+  return output?.defect
+    ? ({ label: OUTPUT_DEFECT_LABELS[output.defect], tone: 'warning' } as const)
+    : ({ label: 'Meets all', tone: 'accent', icon: Check } as const);
 }
 
 export function RequirementsCard({ run, reports }: Props) {
@@ -24,36 +37,28 @@ export function RequirementsCard({ run, reports }: Props) {
   if (requirements.length === 0) {
     return null;
   }
-  const limits = requirements.map(
-    requirement =>
-      `${METRICS[requirement.metricKey].label} ${formatLimit(requirement)}`,
-  );
   return (
     <Card>
+      <CardTitle title="Requirements" />
       <View style={styles.lines}>
-        <CardTitle title="Requirements" />
-        <AppText variant="footnote" tone="neutral">
-          {limits.join('\n')}
-        </AppText>
+        {requirements.map(requirement => (
+          <DetailRow
+            key={requirement.key}
+            label={METRICS[requirement.metricKey].label}
+            value={formatLimit(requirement)}
+          />
+        ))}
       </View>
+      <Divider />
       {reports.map(({ row, summary }) => {
         const missed = requirements.filter(requirement =>
           summary.missedRequirements.includes(requirement.key),
         );
         return (
           <View key={summary.rowIndex} accessible style={styles.lines}>
-            <View style={styles.header}>
-              <RowName row={row} />
-              {missed.length === 0 ? (
-                <Badge label="Meets all" tone="accent" icon={Check} />
-              ) : (
-                <Badge
-                  label={`Misses ${missed.length}`}
-                  tone="danger"
-                  icon={X}
-                />
-              )}
-            </View>
+            <RowHeader row={row}>
+              <Badge {...getVerdictBadge(summary)} />
+            </RowHeader>
             {missed.map(requirement => {
               const { key, metricKey } = requirement;
               const median = summary.metrics[metricKey]?.median;
@@ -72,5 +77,4 @@ export function RequirementsCard({ run, reports }: Props) {
 
 const styles = StyleSheet.create({
   lines: { gap: SPACE.xs },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
 });

@@ -8,6 +8,7 @@ import {
   StatusMessage,
 } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/routes';
+import { ResultsContext } from './resultsContext';
 import { RunResults } from './RunResults';
 import { useRunDetail } from './useRunDetail';
 
@@ -15,12 +16,13 @@ export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>) {
   const { state, isUnsaved, reload } = useRunDetail(route.params.runId);
   if (state.status === 'loaded') {
     return (
-      <RunResults
-        run={state.run}
-        results={state.results}
-        isUnsaved={isUnsaved}
-        onBack={navigation.goBack}
-      />
+      <ResultsContext value={state.results}>
+        <RunResults
+          run={state.run}
+          isUnsaved={isUnsaved}
+          onBack={navigation.goBack}
+        />
+      </ResultsContext>
     );
   }
   return (

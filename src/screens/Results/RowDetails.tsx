@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RowReport } from '../../benchmark/analysis/rowReports';
 import {
@@ -10,7 +11,8 @@ import {
   formatLoadSettings,
   LOAD_SETTING_LABELS,
 } from '../../benchmark/plan/loadSettingLabels';
-import { DetailRow, Divider } from '../../components/ui';
+import { CardTitle } from '../../components/results/CardTitle';
+import { DetailRow, LoadingMessage } from '../../components/ui';
 import { SPACE } from '../../theme';
 import { loadSettingsSchema } from '../../types/loadSettings';
 import type { TargetResult } from '../../types/result';
@@ -18,12 +20,11 @@ import type { MetricKey } from '../../types/summary';
 import { formatFileSize } from '../../utils/formatQuantity';
 import { ApplySettingsButton } from './ApplySettingsButton';
 import { RepeatTable } from './RepeatTable';
+import { ResultsContext } from './resultsContext';
 import { StatisticsTable } from './StatisticsTable';
 
 interface Props {
   report: RowReport;
-  /** The whole run's results. */
-  results: TargetResult[];
 }
 
 const DETAIL_KEYS: MetricKey[] = [
@@ -78,20 +79,31 @@ function listSettings({ row }: RowReport, firstResult?: TargetResult) {
   ];
 }
 
-export function RowDetails({ report, results }: Props) {
+export function RowDetails({ report }: Props) {
+  const results = useContext(ResultsContext);
+  if (!results) {
+    return <LoadingMessage message="Loading repeats…" />;
+  }
   const rowResults = selectRowResults(results, report.summary.rowIndex);
   const countedResults = selectCountedResults(rowResults);
   const [firstResult] = countedResults;
+  const sections = {
+    'More figures': listFigures(report, firstResult),
+    'Load settings': listSettings(report, firstResult),
+  };
   return (
     <View style={styles.details}>
-      <RepeatTable results={rowResults} />
-      {countedResults.length > 1 && (
-        <StatisticsTable summary={report.summary} />
-      )}
-      {[listFigures, listSettings].map((listEntries, index) => (
-        <View key={index} style={styles.entries}>
-          <Divider />
-          {listEntries(report, firstResult).map(entry => (
+      <View style={styles.section}>
+        <CardTitle title="Repeats" />
+        <RepeatTable results={rowResults} />
+        {countedResults.length > 1 && (
+          <StatisticsTable summary={report.summary} />
+        )}
+      </View>
+      {Object.entries(sections).map(([title, entries]) => (
+        <View key={title} style={styles.section}>
+          <CardTitle title={title} />
+          {entries.map(entry => (
             <DetailRow key={entry.label} {...entry} />
           ))}
         </View>
@@ -103,10 +115,10 @@ export function RowDetails({ report, results }: Props) {
 
 const styles = StyleSheet.create({
   details: {
-    gap: SPACE.lg,
-    paddingTop: SPACE.xs,
+    gap: SPACE.xl,
+    paddingTop: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.lg,
   },
-  entries: { gap: SPACE.sm },
+  section: { gap: SPACE.sm },
 });

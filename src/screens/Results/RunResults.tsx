@@ -1,40 +1,41 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
+import { memo } from 'react';
 import { listRowReports } from '../../benchmark/analysis/rowReports';
 import { FreeRunNote } from '../../components/FreeRunNote';
 import {
   Button,
   EqualColumns,
   IconButton,
-  LoadingMessage,
   Screen,
   ScreenScroll,
   SplitColumns,
 } from '../../components/ui';
-import type { TargetResult } from '../../types/result';
 import type { BenchmarkRun } from '../../types/run';
 import { formatDateTime } from '../../utils/formatDate';
 import { BestSettingsCard } from './BestSettingsCard';
-import { ConclusionCard } from './ConclusionCard';
+import { ConclusionCard } from '../../components/results/ConclusionCard';
 import { ConditionsCard } from './ConditionsCard';
-import { OutputsCard } from './OutputsCard';
 import { RequirementsCard } from './RequirementsCard';
-import { ResourceCards } from './ResourceCards';
-import { SpeedChartCard } from './SpeedChartCard';
-import { TimingCard } from './TimingCard';
+import { ResourceCards } from '../../components/results/ResourceCards';
+import { ResultDetailCards } from './ResultDetailCards';
+import { RowDetails } from './RowDetails';
+import { TimingCard } from '../../components/results/TimingCard';
 import { UnsavedBanner } from './UnsavedBanner';
 import { useResultActions } from './useResultActions';
 
 interface Props {
   run: BenchmarkRun;
-  /** null while they are being read. */
-  results: TargetResult[] | null;
   isUnsaved: boolean;
   onBack: () => void;
 }
 
-export function RunResults({ run, results, isUnsaved, onBack }: Props) {
+export const RunResults = memo(function RunResultsContent({
+  run,
+  isUnsaved,
+  onBack,
+}: Props) {
   const actions = useResultActions(run, isUnsaved);
   const reports = listRowReports(run);
   const measuredReports = reports.filter(report => report.summary.okCount > 0);
@@ -75,41 +76,30 @@ export function RunResults({ run, results, isUnsaved, onBack }: Props) {
       <ScreenScroll>
         {isUnsaved && <UnsavedBanner />}
         <ConclusionCard run={run} />
+        <BestSettingsCard run={run} reports={reports} />
         {hasMeasurements ? (
           <SplitColumns
             first={
               <>
-                <TimingCard run={run} reports={reports} results={results} />
+                <TimingCard run={run} reports={reports} Details={RowDetails} />
                 <ResourceCards reports={measuredReports} />
-                <BestSettingsCard run={run} reports={reports} />
                 <RequirementsCard run={run} reports={measuredReports} />
               </>
             }
             second={
               <>
-                {results ? (
-                  <>
-                    <OutputsCard reports={measuredReports} results={results} />
-                    <SpeedChartCard
-                      run={run}
-                      reports={measuredReports}
-                      results={results}
-                    />
-                  </>
-                ) : (
-                  <LoadingMessage message="Loading outputs…" />
-                )}
+                <ResultDetailCards run={run} reports={measuredReports} />
                 <ConditionsCard run={run} />
               </>
             }
           />
         ) : (
           <>
-            <TimingCard run={run} reports={reports} results={results} />
+            <TimingCard run={run} reports={reports} />
             <ConditionsCard run={run} />
           </>
         )}
       </ScreenScroll>
     </Screen>
   );
-}
+});

@@ -10,15 +10,17 @@ import {
 } from '../../benchmark/analysis/conclusionNotes';
 import type { RowReport } from '../../benchmark/analysis/rowReports';
 import { formatSpokenMetric } from '../../benchmark/metrics/formatMetric';
+import { getBandFill } from '../../components/charts/thermalBandFill';
 import { TimelineChart } from '../../components/charts/TimelineChart';
+import { RowLine } from '../../components/results/RowLine';
 import { AppText, Badge, Card, SeriesDot } from '../../components/ui';
-import { THERMAL_LABELS, THERMAL_TONES } from '../../constants/thermalLabels';
+import { THERMAL_LABELS } from '../../constants/thermalLabels';
 import { SPACE, useColors } from '../../theme';
 import type { TargetResult } from '../../types/result';
 import type { BenchmarkRun } from '../../types/run';
 import { THERMAL_STATES, type ThermalState } from '../../types/thermal';
 import { formatDuration } from '../../utils/formatQuantity';
-import { CardTitle } from './CardTitle';
+import { CardTitle } from '../../components/results/CardTitle';
 
 interface Props {
   run: BenchmarkRun;
@@ -62,12 +64,12 @@ export function SpeedChartCard({ run, reports, results }: Props) {
   );
   return (
     <Card>
-      <View style={styles.header}>
+      <RowLine>
         <CardTitle title="Speed over time" />
         {slowdown && (
           <Badge label={`Slowed ${slowdown.percent}%`} tone="warning" />
         )}
-      </View>
+      </RowLine>
       <TimelineChart
         timeline={timeline}
         label={describeChart(timeline, bandStates)}
@@ -80,19 +82,18 @@ export function SpeedChartCard({ run, reports, results }: Props) {
             label={name}
           />
         ))}
-        <LegendEntry
-          mark={
-            <View
-              style={[styles.swatch, { backgroundColor: colors.mutedText }]}
-            />
-          }
-          label="Memory"
-        />
         {bandStates.map(state => (
-          <Badge
+          <LegendEntry
             key={state}
-            label={THERMAL_LABELS[state]}
-            tone={THERMAL_TONES[state]}
+            mark={
+              <View
+                style={[
+                  styles.swatch,
+                  { backgroundColor: getBandFill(colors, state) },
+                ]}
+              />
+            }
+            label={`Thermal: ${THERMAL_LABELS[state]}`}
           />
         ))}
       </View>
@@ -106,13 +107,6 @@ export function SpeedChartCard({ run, reports, results }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACE.sm,
-  },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -126,6 +120,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.xs,
   },
-  swatch: { width: 12, height: 8, opacity: 0.4 },
+  swatch: { width: 12, height: 12, borderRadius: 2 },
   entryLabel: { flexShrink: 1 },
 });

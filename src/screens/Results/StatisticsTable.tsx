@@ -10,7 +10,10 @@ import type {
   TargetSummary,
 } from '../../types/summary';
 import { formatNumber, MISSING_VALUE } from '../../utils/formatQuantity';
-import { FigureTable, type FigureTableRow } from './FigureTable';
+import {
+  FigureTable,
+  type FigureTableRow,
+} from '../../components/charts/FigureTable';
 
 interface Props {
   summary: TargetSummary;
@@ -34,11 +37,12 @@ function buildTableRow(
     spreadPercent === null
       ? MISSING_VALUE
       : `${formatNumber(spreadPercent, 1)}%`;
+  const median = formatMetric(key, statistics.median);
   const min = formatMetric(key, statistics.min);
   const max = formatMetric(key, statistics.max);
   return {
-    heading: METRICS[key].label,
-    cells: [formatMetric(key, statistics.median), min, max, spread],
+    heading: `${METRICS[key].label}, ${METRICS[key].unit}`,
+    cells: [median, min, max, spread].map(text => ({ text })),
     sentence: `Median ${formatSpokenMetric(key, statistics.median)}, from ${min} to ${max}, spread ${spread}.`,
   };
 }
@@ -47,7 +51,7 @@ export function StatisticsTable({ summary }: Props) {
   return (
     <FigureTable
       title="All repeats"
-      headingFlex={1.6}
+      headingWidth={80}
       columnTitles={['Median', 'Min', 'Max', 'Spread']}
       rows={ROW_KEYS.flatMap(key => {
         const statistics = summary.metrics[key];

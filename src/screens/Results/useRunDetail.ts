@@ -5,11 +5,16 @@ import type { TargetResult } from '../../types/result';
 import type { BenchmarkRun } from '../../types/run';
 import { getErrorMessage } from '../../utils/errors';
 
-export type RunDetailState =
+type RunDetailState =
   | { status: 'loading' | 'missing' }
   | { status: 'error'; message: string }
   /** `results` is null while they are being read. */
   | { status: 'loaded'; run: BenchmarkRun; results: TargetResult[] | null };
+
+/** An ended run never changes, so the object that is already on screen can stay. */
+function isSameVersion(shown: BenchmarkRun, stored: BenchmarkRun): boolean {
+  return shown.id === stored.id && shown.endedAt !== null;
+}
 
 /**
  * Reads the run record first: it holds every summary, so the figures show
@@ -38,17 +43,25 @@ export function useRunDetail(runId: string) {
     const update: typeof setStoredState = nextState =>
       isCurrent && setStoredState(nextState);
 
+    function showRun(run: BenchmarkRun, results: TargetResult[] | null) {
+      update(previous =>
+        previous.status === 'loaded' && isSameVersion(previous.run, run)
+          ? { ...previous, results: results ?? previous.results }
+          : { status: 'loaded', run, results },
+      );
+    }
+
     async function loadRun() {
       const run = await history.getState().getRun(runId);
       if (run) {
-        update(previous =>
-          previous.status === 'loaded' && previous.run.id === runId
-            ? previous
-            : { status: 'loaded', run, results: null },
-        );
+        showRun(run, null);
       }
       const detail = run && (await history.getState().getRunDetail(runId));
-      update(detail ? { status: 'loaded', ...detail } : { status: 'missing' });
+      if (detail) {
+        showRun(detail.run, detail.results);
+      } else {
+        update({ status: 'missing' });
+      }
     }
 
     loadRun().catch(error =>

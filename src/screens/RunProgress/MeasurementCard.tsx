@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { getRowLabel } from '../../benchmark/metrics/resultLabels';
+import { View } from 'react-native';
 import type { RunProgress } from '../../benchmark/runner/runProgress';
-import { AppText, Badge, Card, SeriesDot } from '../../components/ui';
-import { SPACE } from '../../theme';
+import { RowHeader } from '../../components/results/RowHeader';
+import { RowLine } from '../../components/results/RowLine';
+import { AppText, Badge, Card } from '../../components/ui';
 import type { BenchmarkRun } from '../../types/run';
 import { HeadlineFigure } from './HeadlineFigure';
 import { LiveFigureRow } from './LiveFigureRow';
@@ -18,23 +18,27 @@ interface Props {
 export function MeasurementCard({ run, progress }: Props) {
   const { stage, measurement, retryReason } = progress;
   const row = measurement && run.rows[measurement.rowIndex];
+  const badge = <Badge {...STAGE_BADGES[stage]} />;
   return (
     <Card>
-      <View accessible style={styles.header}>
-        {row && <SeriesDot seriesIndex={row.seriesIndex} />}
-        <View style={styles.titles}>
-          <AppText isBold numberOfLines={2} style={styles.name}>
-            {row ? getRowLabel(row) : 'Getting ready'}
-          </AppText>
-          {measurement && (
-            <AppText variant="caption" tone="neutral" isBold>
-              {`Repeat ${measurement.repeatIndex + 1} of ${run.planSettings.repeats}`}
-            </AppText>
-          )}
-        </View>
-        <Badge {...STAGE_BADGES[stage]} />
+      <View accessible>
+        {row ? (
+          <RowHeader row={row}>{badge}</RowHeader>
+        ) : (
+          <RowLine>
+            <AppText isBold>Getting ready</AppText>
+            {badge}
+          </RowLine>
+        )}
       </View>
-      <HeadlineFigure stage={stage} />
+      <RowLine>
+        <HeadlineFigure stage={stage} />
+        {measurement && (
+          <AppText variant="footnote" tone="neutral" isFigure>
+            {`Repeat ${measurement.repeatIndex + 1} of ${run.planSettings.repeats}`}
+          </AppText>
+        )}
+      </RowLine>
       <LiveFigureRow />
       <StagePanel stage={stage} />
       {retryReason && stage !== 'cancelling' && (
@@ -45,15 +49,3 @@ export function MeasurementCard({ run, progress }: Props) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  titles: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACE.sm,
-  },
-  name: { flexShrink: 1 },
-});

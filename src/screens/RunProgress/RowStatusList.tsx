@@ -1,7 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+import { listRowReports } from '../../benchmark/analysis/rowReports';
 import { formatMetricWithUnit } from '../../benchmark/metrics/formatMetric';
 import type { RunProgress } from '../../benchmark/runner/runProgress';
-import { Badge, ListRow, RowGroup, SeriesDot } from '../../components/ui';
-import type { Tone } from '../../theme';
+import { RowHeader } from '../../components/results/RowHeader';
+import { AppText, Badge, RowGroup } from '../../components/ui';
+import { SPACE, type Tone } from '../../theme';
 import type { BenchmarkRun } from '../../types/run';
 import type { TargetSummary } from '../../types/summary';
 
@@ -42,30 +45,37 @@ function getRowBadge(
 }
 
 export function RowStatusList({ run, progress }: Props) {
+  const { repeats } = run.planSettings;
   return (
     <RowGroup>
-      {run.summaries.map(summary => {
-        const row = run.rows[summary.rowIndex];
+      {listRowReports(run).map(({ row, summary }) => {
         const speed = summary.metrics.tokensPerSec;
         return (
-          row && (
-            <ListRow
-              key={summary.rowIndex}
-              leading={<SeriesDot seriesIndex={row.seriesIndex} />}
-              title={row.targetName}
-              subtitle={row.sweepLabel}
-              value={
-                speed && formatMetricWithUnit('tokensPerSec', speed.median)
-              }
-              trailing={
-                <Badge
-                  {...getRowBadge(summary, run.planSettings.repeats, progress)}
-                />
-              }
-            />
-          )
+          <View key={summary.rowIndex} accessible style={styles.row}>
+            <RowHeader row={row}>
+              <View style={styles.status}>
+                {speed && (
+                  <AppText variant="footnote" tone="neutral" isFigure>
+                    {formatMetricWithUnit('tokensPerSec', speed.median)}
+                  </AppText>
+                )}
+                <Badge {...getRowBadge(summary, repeats, progress)} />
+              </View>
+            </RowHeader>
+          </View>
         );
       })}
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  status: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
+});

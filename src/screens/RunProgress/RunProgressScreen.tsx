@@ -1,8 +1,5 @@
-import { usePreventRemove } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { useDialogs } from '../../components/dialogs';
 import {
   AppText,
   Button,
@@ -10,48 +7,32 @@ import {
   ScreenScroll,
   SplitColumns,
 } from '../../components/ui';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppState } from '../../hooks/useAppState';
 import type { ScreenProps } from '../../navigation/routes';
 import { MeasurementCard } from './MeasurementCard';
 import { OverallProgress } from './OverallProgress';
 import { RowStatusList } from './RowStatusList';
 import { getStageAnnouncement } from './stageText';
+import { useCancelConfirmation } from './useCancelConfirmation';
 
 /** Renders on stage changes only; the live figures subscribe on their own. */
 export function RunProgressScreen({ navigation }: ScreenProps<'RunProgress'>) {
-  const dialogs = useDialogs();
   const progress = useAppState('run', state => state.progress);
   const isActive = useAppState('run', state => state.activeRun !== null);
   const cancelRun = useAppState('run', state => state.cancelRun);
   const isCancelling = progress?.stage === 'cancelling';
   const runId = progress?.run.id;
-  const announcement =
-    progress && getStageAnnouncement(progress, progress.run.rows);
-
-  usePreventRemove(isActive && !isCancelling, async () => {
-    const shouldCancel = await dialogs.confirm({
-      title: 'Cancel this run?',
-      message: 'Finished measurements are kept, and the rest are skipped.',
-      confirmLabel: 'Cancel run',
-      cancelLabel: 'Keep running',
-      isDestructive: true,
-    });
-    if (shouldCancel) {
-      cancelRun();
-    }
-  });
+  useAnnouncement(
+    progress && getStageAnnouncement(progress, progress.run.rows),
+  );
+  useCancelConfirmation(isActive && !isCancelling);
 
   useEffect(() => {
     if (!isActive && runId) {
       navigation.replace('Results', { runId });
     }
   }, [isActive, navigation, runId]);
-
-  useEffect(() => {
-    if (announcement) {
-      AccessibilityInfo.announceForAccessibility(announcement);
-    }
-  }, [announcement]);
 
   if (!progress) {
     return null;
@@ -61,6 +42,7 @@ export function RunProgressScreen({ navigation }: ScreenProps<'RunProgress'>) {
     <Screen
       title={run.planNameSnapshot}
       width="wide"
+      onBack={navigation.goBack}
       footer={
         isCancelling ? (
           <Button

@@ -60,7 +60,7 @@ test('a tab switches the chart to its metric', async () => {
   fireEvent.press(screen.getByRole('tab', { name: 'Load' }));
   expect(
     await screen.findByLabelText(
-      'Aster 1B: run A load 1,000 milliseconds, run B load 500 milliseconds',
+      'Aster 1B: run A load 1,000 milliseconds, run B load 500 milliseconds, −50%, better',
     ),
   ).toBeOnTheScreen();
 });
@@ -89,6 +89,22 @@ test('a failed target shows its error', async () => {
   const failure = { status: 'failed', error: 'Not enough memory.' } as const;
   await openCompare([buildRunOnDay(1), buildRunOnDay(2, failure)]);
   expect(screen.getByText('Failed. Not enough memory.')).toBeOnTheScreen();
+});
+
+test('a failure that two runs share is stated once', async () => {
+  const failure = { status: 'failed', error: 'Not enough memory.' } as const;
+  await openCompare([buildRunOnDay(1, failure), buildRunOnDay(2, failure)]);
+  expect(screen.getAllByText('Failed. Not enough memory.')).toHaveLength(1);
+});
+
+test('a target that failed in the baseline says why it has no changes', async () => {
+  const failure = { status: 'failed', error: 'Not enough memory.' } as const;
+  await openCompare([
+    buildRunOnDay(1, failure),
+    buildRunOnDay(2),
+    buildRunOnDay(3),
+  ]);
+  expect(screen.getByText(/^Choose another baseline/)).toBeOnTheScreen();
 });
 
 test('a changed setting is listed with both values', async () => {

@@ -43,7 +43,9 @@ describe('Results', () => {
 
     await pressButton('Details of Aster');
 
-    expect(screen.getAllByRole('img', { name: /^Repeat \d/ })).toHaveLength(3);
+    expect(screen.getAllByRole('group', { name: /^Repeat \d/ })).toHaveLength(
+      3,
+    );
   });
 
   it('expands a row to its range and spread', async () => {
@@ -69,6 +71,43 @@ describe('Results', () => {
     await openResults(buildScenario([[{}, {}, { usedGpu: false }]]));
 
     expect(screen.getByText(/1 repeat ran on the CPU/)).toBeOnTheScreen();
+  });
+
+  it('does not claim more repeats than the figures of a row cover', async () => {
+    await openResults(
+      buildScenario([
+        [{}, {}, {}],
+        [{}, FAILED_FIELDS, FAILED_FIELDS],
+      ]),
+    );
+
+    expect(screen.getByText('Median of 1 to 3')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Best', [40, 40, 40]],
+    ['Ahead', [18, 21, 25]],
+  ])('marks the leader of a sweep as %s at rates %j', async (badge, rates) => {
+    await openResults(
+      buildScenario([buildRepeats([20, 20, 20]), buildRepeats(rates)], {
+        plan: { sweep: { parameter: 'threadCount', values: [2, 4] } },
+      }),
+    );
+
+    expect(screen.getByText(/^(Best|Ahead)$/)).toHaveTextContent(badge);
+  });
+
+  it('does not say that a row with empty output meets the requirements', async () => {
+    const requirements = {
+      ...DEFAULT_PLAN_SETTINGS.requirements,
+      minTokensPerSec: 1,
+    };
+
+    await openResults(
+      buildScenario([[{ outputText: '' }]], { plan: { requirements } }),
+    );
+
+    expect(screen.queryByText('Meets all')).toBeNull();
   });
 
   it('shows the peak memory of each row', async () => {

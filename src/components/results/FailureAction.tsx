@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { RowReport } from '../../benchmark/analysis/rowReports';
-import { TextButton } from '../../components/ui';
+import { TextButton } from '../ui';
 import type { AppNavigation } from '../../navigation/routes';
 import { SPACE } from '../../theme';
 import type { FailureKind } from '../../types/result';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { excerptText } from '../../benchmark/compare/excerptText';
-import type { Difference } from '../../benchmark/compare/listDifferences';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { SPACE } from '../../theme';
-import { AppText, Disclosure, ListRow, RowGroup } from '../ui';
+import { excerptText } from '../../../benchmark/compare/excerptText';
+import type { Difference } from '../../../benchmark/compare/listDifferences';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { SPACE } from '../../../theme';
+import { AppText, Disclosure, ListRow, RowGroup } from '../../ui';
 import { RunLine } from './RunLine';
 
 const MAX_PREVIEW_COUNT = 3;
@@ -49,7 +49,7 @@ export function DifferenceList({ differences }: Props) {
                 {difference.label}
               </AppText>
               {difference.values.map((value, runIndex) => (
-                <RunLine key={runIndex} runIndex={runIndex}>
+                <RunLine key={runIndex} runIndexes={[runIndex]}>
                   <AppText variant="footnote" isFigure>
                     {formatValue(value, difference)}
                   </AppText>

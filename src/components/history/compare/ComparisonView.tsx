@@ -1,14 +1,15 @@
 import { useMemo, useState } from 'react';
-import { compareRuns } from '../../benchmark/compare/compareRuns';
-import type { BenchmarkRun } from '../../types/run';
-import { SplitColumns } from '../ui';
+import { compareRuns } from '../../../benchmark/compare/compareRuns';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import type { BenchmarkRun } from '../../../types/run';
+import { AppText, SplitColumns } from '../../ui';
 import { BaselinePicker } from './BaselinePicker';
 import { ChangeLegend } from './ChangeLegend';
 import { ComparisonChart } from './ComparisonChart';
 import { DifferenceList } from './DifferenceList';
 import { TargetTable } from './TargetTable';
 
-/** With more targets only the first table starts expanded, so that the view opens quickly. */
+/** With more targets the tables start collapsed, so that the view opens quickly. The chart shows the changes. */
 const MAX_EXPANDED_TABLE_COUNT = 3;
 
 interface Props {
@@ -18,6 +19,7 @@ interface Props {
 
 export function ComparisonView({ runs, isSingleColumn }: Props) {
   const comparison = useMemo(() => compareRuns(runs), [runs]);
+  const hasTableColumn = useIsWideLayout() && !isSingleColumn;
   const [baselineId, setBaselineId] = useState<string | null>(null);
   const baselineIndex = Math.max(
     0,
@@ -31,26 +33,28 @@ export function ComparisonView({ runs, isSingleColumn }: Props) {
         baselineIndex={baselineIndex}
         onSelect={setBaselineId}
       />
-      <ComparisonChart targets={comparison.targets} />
+      <AppText variant="caption" tone="neutral" align="center">
+        Tap a run to make it the baseline.
+      </AppText>
+      <ComparisonChart
+        targets={comparison.targets}
+        baselineIndex={baselineIndex}
+      />
+      <ChangeLegend />
       <DifferenceList differences={comparison.differences} />
     </>
   );
-  const tables = (
-    <>
-      {comparison.targets.map((target, targetIndex) => (
-        <TargetTable
-          key={targetIndex}
-          target={target}
-          baselineIndex={baselineIndex}
-          isInitiallyExpanded={
-            targetIndex === 0 ||
-            comparison.targets.length <= MAX_EXPANDED_TABLE_COUNT
-          }
-        />
-      ))}
-      <ChangeLegend />
-    </>
-  );
+  const tables = comparison.targets.map((target, targetIndex) => (
+    <TargetTable
+      key={targetIndex}
+      target={target}
+      baselineIndex={baselineIndex}
+      isInitiallyExpanded={
+        (targetIndex === 0 && hasTableColumn) ||
+        comparison.targets.length <= MAX_EXPANDED_TABLE_COUNT
+      }
+    />
+  ));
   return isSingleColumn ? (
     <>
       {overview}

@@ -1,4 +1,4 @@
-import { AppText } from '../../components/ui';
+import { AppText } from '../ui';
 
 interface Props {
   title: string;

@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { getMetricMax } from '../../benchmark/analysis/rowReports';
-import type { MatchedTarget } from '../../benchmark/compare/matchTargets';
-import { METRICS } from '../../benchmark/metrics/metricDefinitions';
-import type { MetricKey } from '../../types/summary';
-import { AppText, Card, SegmentedControl } from '../ui';
+import { getMetricMax } from '../../../benchmark/analysis/rowReports';
+import type { MatchedTarget } from '../../../benchmark/compare/matchTargets';
+import { METRICS } from '../../../benchmark/metrics/metricDefinitions';
+import type { MetricKey } from '../../../types/summary';
+import { CardTitle } from '../../results/CardTitle';
+import { MemoryBackendNote } from '../../results/MemoryBackendNote';
+import { Card, SegmentedControl } from '../../ui';
 import { TargetBars } from './TargetBars';
 
 const CHART_METRICS: MetricKey[] = [
@@ -19,18 +21,16 @@ const TAB_OPTIONS = CHART_METRICS.map(key => ({
 
 interface Props {
   targets: MatchedTarget[];
+  baselineIndex: number;
 }
 
-export function ComparisonChart({ targets }: Props) {
+export function ComparisonChart({ targets, baselineIndex }: Props) {
   const [metricKey, setMetricKey] = useState<MetricKey>('tokensPerSec');
   const { spokenUnit, betterDirection } = METRICS[metricKey];
   const reports = targets.flatMap(target =>
     target.reports.filter(report => report !== null),
   );
   const scaleMax = getMetricMax(reports, metricKey);
-  const backends = new Set(
-    reports.flatMap(({ summary }) => summary.backend ?? []),
-  );
   return (
     <>
       <SegmentedControl
@@ -41,22 +41,18 @@ export function ComparisonChart({ targets }: Props) {
         onChange={setMetricKey}
       />
       <Card>
-        <AppText role="heading" variant="overline" tone="neutral">
-          {`${spokenUnit} · ${betterDirection} is better`}
-        </AppText>
+        <CardTitle title={`${spokenUnit} · ${betterDirection} is better`} />
         {targets.map((target, targetIndex) => (
           <TargetBars
             key={targetIndex}
             target={target}
             metricKey={metricKey}
             scaleMax={scaleMax}
+            baselineIndex={baselineIndex}
           />
         ))}
-        {metricKey === 'peakMemoryMB' && backends.size > 1 && (
-          <AppText variant="caption" tone="neutral">
-            These ran partly on the GPU and partly on the CPU, whose memory is
-            counted differently.
-          </AppText>
+        {metricKey === 'peakMemoryMB' && (
+          <MemoryBackendNote reports={reports} />
         )}
       </Card>
     </>

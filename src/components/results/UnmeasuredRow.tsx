@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import type { RowReport } from '../../benchmark/analysis/rowReports';
-import { AppText, Badge } from '../../components/ui';
 import { SPACE } from '../../theme';
+import { AppText, Badge } from '../ui';
 import { FailureAction } from './FailureAction';
-import { RowName } from './RowName';
+import { RowHeader } from './RowHeader';
 
 interface Props {
   report: RowReport;
@@ -11,20 +11,22 @@ interface Props {
 
 /** A row without an ok repeat. */
 export function UnmeasuredRow({ report }: Props) {
-  const { failure } = report.summary;
+  const { failure, skippedCount } = report.summary;
+  const neutralLabel = skippedCount > 0 ? 'Skipped' : 'Queued';
   return (
     <View style={styles.row}>
       <View accessible style={styles.description}>
-        <View style={styles.header}>
-          <RowName row={report.row} />
+        <RowHeader row={report.row}>
           <Badge
-            label={failure ? 'Failed' : 'Skipped'}
+            label={failure ? 'Failed' : neutralLabel}
             tone={failure ? 'danger' : 'neutral'}
           />
-        </View>
-        <AppText variant="footnote" tone="neutral">
-          {failure?.message ?? 'The run ended before this was measured.'}
-        </AppText>
+        </RowHeader>
+        {failure && (
+          <AppText variant="footnote" tone="neutral">
+            {failure.message}
+          </AppText>
+        )}
       </View>
       <FailureAction report={report} />
     </View>
@@ -34,5 +36,4 @@ export function UnmeasuredRow({ report }: Props) {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   description: { gap: SPACE.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
 });

@@ -4,8 +4,12 @@ import {
   BACKEND_LABELS,
   OUTPUT_DEFECT_LABELS,
 } from '../../benchmark/metrics/resultLabels';
+import type { BenchmarkRun } from '../../types/run';
 import type { TargetSummary } from '../../types/summary';
 import { formatCount } from '../../utils/formatQuantity';
+
+/** The standing of a sweep row that leads its target. Only `best` leads beyond the noise. */
+export type SweepStanding = 'best' | 'ahead';
 
 export const ROW_TIMING_KEYS = [
   'loadMs',
@@ -19,10 +23,10 @@ function getCpuReason({ row, summary }: RowReport): string | null {
 }
 
 /** Returns the reason why every measured row ran on the CPU, if they have the same one. */
-export function findSharedCpuReason(reports: RowReport[]): string | null {
-  const reasons = new Set(
-    reports.filter(report => report.summary.okCount > 0).map(getCpuReason),
-  );
+export function findSharedCpuReason(
+  measuredReports: RowReport[],
+): string | null {
+  const reasons = new Set(measuredReports.map(getCpuReason));
   return reasons.size === 1 ? ([...reasons][0] ?? null) : null;
 }
 
@@ -57,15 +61,43 @@ export function getBackendLabel(summary: TargetSummary): string {
   return BACKEND_LABELS[summary.backend ?? 'cpu'];
 }
 
+export function getSweepStanding(
+  { comparison }: BenchmarkRun,
+  rowIndex: number,
+): SweepStanding | null {
+  const ranking = comparison.sweepRankings.find(
+    ({ leaderRowIndex }) => leaderRowIndex === rowIndex,
+  );
+  if (!ranking?.rival) {
+    return null;
+  }
+  return ranking.verdict === 'significant' ? 'best' : 'ahead';
+}
+
+/** Says how many repeats the figures cover, which can differ between rows. */
+export function describeRepeatCount(measuredReports: RowReport[]): string {
+  const counts = measuredReports.map(
+    ({ summary }) => summary.okCount - summary.otherBackendCount,
+  );
+  const [min, max] = [Math.min(...counts), Math.max(...counts)];
+  if (min !== max) {
+    return `Median of ${min} to ${max}`;
+  }
+  return max === 1 ? '1 repeat' : `Median of ${max}`;
+}
+
 /** Returns a measured row as one sentence. */
-export function describeRow(report: RowReport, isBest: boolean): string {
-  const { label, summary } = report;
+export function describeRow(
+  { label, summary }: RowReport,
+  standing: SweepStanding | null,
+): string {
   const defect = summary.output?.defect;
   const clauses = [
     ...(['tokensPerSec', ...ROW_TIMING_KEYS] as const).map(key =>
       formatSpokenMetric(key, summary.metrics[key]?.median),
     ),
-    isBest && 'best settings',
+    standing === 'best' && 'best settings',
+    standing === 'ahead' && 'ahead but not confirmed',
     defect && OUTPUT_DEFECT_LABELS[defect].toLowerCase(),
   ].filter(Boolean);
   return `${label} on the ${getBackendLabel(summary)}: ${clauses.join(', ')}.`;

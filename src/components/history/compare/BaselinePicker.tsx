@@ -1,12 +1,13 @@
 import {
   getRunLetter,
   type ComparedRuns,
-} from '../../benchmark/compare/compareRuns';
-import { countDifferences } from '../../benchmark/compare/listDifferences';
-import { formatDateTime } from '../../utils/formatDate';
-import { formatCount } from '../../utils/formatQuantity';
-import { Badge, ListRow, RowGroup, SeriesDot } from '../ui';
-import { RUN_STATUS_BADGES } from './runStatusBadge';
+} from '../../../benchmark/compare/compareRuns';
+import { countDifferences } from '../../../benchmark/compare/listDifferences';
+import { formatDateTime } from '../../../utils/formatDate';
+import { formatCount } from '../../../utils/formatQuantity';
+import { Badge, ListRow, RowGroup, SeriesDot } from '../../ui';
+import { RUN_STATUS_BADGES } from '../runStatusBadge';
+import { getRunSeriesIndex } from './runSeries';
 
 interface Props {
   comparison: ComparedRuns;
@@ -17,12 +18,12 @@ interface Props {
 export function BaselinePicker({ comparison, baselineIndex, onSelect }: Props) {
   function getBadge(runIndex: number) {
     if (runIndex === baselineIndex) {
-      return { label: 'Baseline', tone: 'neutral' } as const;
+      return { label: 'Baseline', tone: 'accent' } as const;
     }
     const { differences } = comparison;
     const count = countDifferences(differences, baselineIndex, runIndex);
     return count === 0
-      ? ({ label: 'Same setup', tone: 'accent' } as const)
+      ? ({ label: 'Same setup', tone: 'neutral' } as const)
       : ({ label: formatCount(count, 'difference'), tone: 'warning' } as const);
   }
 
@@ -44,7 +45,7 @@ export function BaselinePicker({ comparison, baselineIndex, onSelect }: Props) {
             aria-label={`${title}, ${subtitle}, ${badge.label}`}
             title={title}
             subtitle={subtitle}
-            leading={<SeriesDot seriesIndex={runIndex} />}
+            leading={<SeriesDot seriesIndex={getRunSeriesIndex(runIndex)} />}
             trailing={<Badge {...badge} />}
             onPress={() => onSelect(run.id)}
           />

@@ -4,12 +4,13 @@ import {
   type RowReport,
 } from '../../benchmark/analysis/rowReports';
 import { formatSpokenMetric } from '../../benchmark/metrics/formatMetric';
-import { MetricBar } from '../../components/charts/MetricBar';
-import { AppText, Card } from '../../components/ui';
-import { getSeriesColor, useColors } from '../../theme';
+import { getSeriesColor, SPACE, useColors } from '../../theme';
+import { MetricBar } from '../charts/MetricBar';
+import { AppText, Card } from '../ui';
 import { CardTitle } from './CardTitle';
+import { MemoryBackendNote } from './MemoryBackendNote';
 import { MetricFigure } from './MetricFigure';
-import { RowCaption } from './RowCaption';
+import { RowLine } from './RowLine';
 
 interface Props {
   reports: RowReport[];
@@ -18,7 +19,6 @@ interface Props {
 export function MemoryCard({ reports }: Props) {
   const colors = useColors();
   const scaleMax = getMetricMax(reports, 'peakMemoryMB');
-  const backends = new Set(reports.map(report => report.summary.backend));
   return (
     <Card style={styles.card}>
       <CardTitle title="Memory peak" />
@@ -28,29 +28,31 @@ export function MemoryCard({ reports }: Props) {
           <View
             key={summary.rowIndex}
             accessible
-            role="img"
+            role="group"
             aria-label={`${label}: peak ${formatSpokenMetric('peakMemoryMB', memory?.median)}.`}
+            style={styles.row}
           >
-            <RowCaption row={row} />
-            <MetricFigure summary={summary} metricKey="peakMemoryMB" />
+            <RowLine>
+              <AppText variant="caption" tone="neutral" style={styles.label}>
+                {label}
+              </AppText>
+              <MetricFigure summary={summary} metricKey="peakMemoryMB" />
+            </RowLine>
             <MetricBar
-              value={memory?.median ?? 0}
-              range={memory}
+              statistics={memory}
               scaleMax={scaleMax}
               color={getSeriesColor(colors, row.seriesIndex)}
             />
           </View>
         );
       })}
-      {backends.size > 1 && (
-        <AppText variant="caption" tone="neutral">
-          GPU and CPU memory are counted differently, so don't compare them.
-        </AppText>
-      )}
+      <MemoryBackendNote reports={reports} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
+  row: { gap: SPACE.xs },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
 });

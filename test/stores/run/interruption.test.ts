@@ -138,6 +138,12 @@ describe('the background', () => {
     expect(getLoadOrder()).toBe('A');
   });
 
+  it('gives no retry reason until the new attempt starts', async () => {
+    const { getState } = await leaveDuring('generation');
+    await jest.advanceTimersByTimeAsync(600_000);
+    expect(getState().progress?.retryReason).toBeNull();
+  });
+
   it('stores no active measurement, so that a kill is not attributed to the model', async () => {
     const { readStoredRun } = await leaveDuring('load');
     await jest.advanceTimersByTimeAsync(0);

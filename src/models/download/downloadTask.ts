@@ -30,7 +30,7 @@ export interface DownloadTask extends Omit<DownloadRecord, 'validator'> {
   partialPath: string;
   /** Returns the version that the partial file holds. */
   getVersion(): FileVersion;
-  /** Called, and awaited, before the first byte enters the partial file. */
+  /** Called, and awaited, before the first byte enters the partial file. `getVersion` must change at once. */
   saveVersion(version: FileVersion): Promise<void>;
   progress: ProgressMeter;
   timing: DownloadTiming;

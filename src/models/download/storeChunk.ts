@@ -18,6 +18,22 @@ async function checkModelKind(
   );
 }
 
+/** Rejects, and deletes the chunk's file, when the rest of the file must not be requested. */
+export async function checkFirstChunk(
+  { files }: DownloadServices,
+  task: DownloadTask,
+  { path, sizeBytes, totalBytes }: Chunk,
+): Promise<void> {
+  try {
+    await checkFileHeader(files, path);
+    assertExpectedSize(totalBytes, task);
+    await checkStorageReserve(files, totalBytes - sizeBytes);
+  } catch (error) {
+    await files.deletePath(path);
+    throw error;
+  }
+}
+
 /** Adds `chunk` to the partial file, then deletes the chunk's own file. */
 export async function storeChunk(
   services: DownloadServices,
@@ -29,9 +45,6 @@ export async function storeChunk(
   const endOffset = chunk.offset + chunk.sizeBytes;
   try {
     if (chunk.offset === 0) {
-      await checkFileHeader(files, chunk.path);
-      assertExpectedSize(totalBytes, task);
-      await checkStorageReserve(files, totalBytes - endOffset);
       await task.saveVersion({ totalBytes, validator });
       // The first chunk can be the whole file, so it is moved, not copied.
       await files.deletePath(task.partialPath);

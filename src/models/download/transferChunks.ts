@@ -2,7 +2,7 @@ import { checkStorageReserve } from '../storageReserve';
 import { getNextChunkBytes, INITIAL_CHUNK_BYTES } from './chunkSize';
 import type { DownloadServices, DownloadTask } from './downloadTask';
 import { requestChunk } from './requestChunk';
-import { storeChunk } from './storeChunk';
+import { checkFirstChunk, storeChunk } from './storeChunk';
 
 /** Completes the partial file from `startOffset`, or rejects at the first failure. */
 export async function transferChunks(
@@ -31,6 +31,9 @@ export async function transferChunks(
           : Infinity;
       const length = useRanges ? Math.min(chunkBytes, remainingBytes) : null;
       const chunk = await requestChunk(services, task, { offset, length });
+      if (offset === 0) {
+        await checkFirstChunk(services, task, chunk);
+      }
       await pendingStore.catch(async error => {
         await services.files.deletePath(chunk.path);
         throw error;
@@ -38,10 +41,6 @@ export async function transferChunks(
       pendingStore = storeChunk(services, task, chunk);
       // Awaited later; this only marks a rejection as handled until then.
       pendingStore.catch(() => {});
-      if (offset === 0) {
-        // The header and the version decide whether and how to continue.
-        await pendingStore;
-      }
       offset += chunk.sizeBytes;
       totalBytes = chunk.totalBytes;
       chunkBytes = getNextChunkBytes(chunk);

@@ -49,6 +49,7 @@ export async function downloadModelFile(
       expectedSha256: download.expectedSha256,
       getVersion: () => version,
       async saveVersion(newVersion) {
+        version = newVersion;
         // A delayed update must not overwrite the size that is saved here.
         showProgress.flush();
         await records.saveChanges(id, {
@@ -56,7 +57,6 @@ export async function downloadModelFile(
           sizeBytes: newVersion.totalBytes ?? 0,
           download: { ...download, validator: newVersion.validator },
         });
-        version = newVersion;
       },
       progress: createProgressMeter(
         services.clock,

@@ -12,6 +12,8 @@ export interface Colors {
   accent: string;
   accentTint: string;
   warning: string;
+  /** For bars, which need less contrast than text. */
+  warningFill: string;
   warningTint: string;
   danger: string;
   dangerTint: string;
@@ -34,6 +36,7 @@ export const DARK_COLORS: Colors = {
   accent: '#30D158',
   accentTint: '#15291A',
   warning: '#FF9F0A',
+  warningFill: '#FF9F0A',
   warningTint: '#332512',
   danger: '#FF6B61',
   dangerTint: '#331A18',
@@ -56,6 +59,7 @@ export const LIGHT_COLORS: Colors = {
   accent: '#13752F',
   accentTint: '#DFF5E4',
   warning: '#9A5200',
+  warningFill: '#D97A00',
   warningTint: '#FFF0DB',
   danger: '#C4281C',
   dangerTint: '#FDE7E5',

@@ -163,3 +163,30 @@ test('the invalid fields are announced last after a refused save', async () => {
     'Correct these first: Name, Prompt, Targets',
   );
 });
+
+describe('with 12 models', () => {
+  beforeEach(async () => {
+    const services = createFakeServices();
+    const newerModels = Array.from({ length: 11 }, (_, index) =>
+      buildModel({ displayName: `Model ${index}` }),
+    );
+    await seedRecords(services, {
+      models: [model, ...newerModels],
+      plans: [plan],
+    });
+    await renderApp(services);
+    await pressButton(/^Support reply, 1 target/);
+  });
+
+  test("the plan's oldest target stays listed after it is deselected", async () => {
+    fireEvent.press(await screen.findByRole('checkbox', { name: /^Aster 1B/ }));
+    expect(
+      screen.getByRole('checkbox', { name: /^Aster 1B/ }),
+    ).not.toBeChecked();
+  });
+
+  test('Show all lists the remaining models', async () => {
+    await pressButton('Show all, 3 more models');
+    expect(screen.getAllByRole('checkbox')).toHaveLength(12);
+  });
+});

@@ -24,7 +24,7 @@ export function TransferStatus({ model }: Props) {
         <ProgressBar
           label={`Download of ${model.displayName}`}
           fraction={fraction}
-          color={pause ? colors.mutedText : colors.warning}
+          color={pause ? colors.mutedText : colors.warningFill}
         />
       )}
       {pause && <AppText variant="footnote">{pause.message}</AppText>}

@@ -1,5 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import {
   FONT_SIZE,
   MIN_TOUCH_SIZE,
@@ -8,6 +14,9 @@ import {
   useColors,
 } from '../../theme';
 import { FieldFrame, type FieldLabels } from './FieldFrame';
+
+// Android paints the selection behind the text at the given opacity; iOS fades the color itself.
+const SELECTION_ALPHA_HEX = Platform.OS === 'android' ? '55' : '';
 
 interface Props
   extends FieldLabels, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -50,7 +59,9 @@ export function TextField({
           enterKeyHint={inputProps.multiline ? 'enter' : 'done'}
           keyboardAppearance={colors.scheme}
           placeholderTextColor={colors.mutedText}
-          selectionColor={colors.primary}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          selectionColor={colors.accent + SELECTION_ALPHA_HEX}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

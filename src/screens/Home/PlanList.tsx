@@ -1,42 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { FreeRunNote } from '../../components/FreeRunNote';
-import {
-  IconButton,
-  IconTile,
-  ListRow,
-  RowGroup,
-  SectionLabel,
-} from '../../components/ui';
+import { IconTile, ListRow, RowGroup, SectionLabel } from '../../components/ui';
 import { useAppState } from '../../hooks/useAppState';
-import { useRunLauncher } from '../../hooks/useRunLauncher';
 import type { AppNavigation } from '../../navigation/routes';
 import type { BenchmarkPlan } from '../../types/plan';
-import { formatDateTime } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatQuantity';
+import { PlanRow } from './PlanRow';
 
 const INITIAL_PLAN_COUNT = 6;
 const PLAN_PAGE_SIZE = 20;
 
-function describePlan(
-  plan: BenchmarkPlan,
-  lastRunAt: string | undefined,
-): string {
-  const targets =
-    plan.targetIds.length === 0
-      ? 'No targets'
-      : formatCount(plan.targetIds.length, 'target');
-  const lastRun = lastRunAt
-    ? `Last run ${formatDateTime(lastRunAt).replace(/^(Today|Yesterday)/, day => day.toLowerCase())}`
-    : 'Not run yet';
-  return `${targets} · ${lastRun}`;
-}
-
 export function PlanList() {
   const navigation = useNavigation<AppNavigation>();
-  const { launchPlan } = useRunLauncher();
   const plans = useAppState('plans', state => state.plans);
   const planStatistics = useAppState('history', state => state.overview.plans);
   const [shownCount, setShownCount] = useState(INITIAL_PLAN_COUNT);
@@ -68,22 +45,10 @@ export function PlanList() {
           />
         )}
         {shownPlans.map(plan => (
-          <ListRow
+          <PlanRow
             key={plan.id}
-            title={plan.name}
-            subtitle={describePlan(plan, lastRunByPlanId.get(plan.id))}
-            onPress={() =>
-              navigation.navigate('PlanEditor', { planId: plan.id })
-            }
-            control={
-              <IconButton
-                icon={Play}
-                label={`Run ${plan.name}`}
-                tone="accent"
-                isFilled
-                onPress={() => launchPlan(plan)}
-              />
-            }
+            plan={plan}
+            lastRunAt={lastRunByPlanId.get(plan.id)}
           />
         ))}
         {hiddenCount > 0 && (

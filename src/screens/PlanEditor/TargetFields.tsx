@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import {
   AppText,
@@ -11,8 +12,11 @@ import {
 import { MAX_TARGET_COUNT } from '../../constants/limits';
 import { useAppState } from '../../hooks/useAppState';
 import type { AppNavigation } from '../../navigation/routes';
+import { formatCount } from '../../utils/formatQuantity';
 import { TargetRow } from './TargetRow';
 import type { PlanEditor } from './usePlanEditor';
+
+const INITIAL_MODEL_COUNT = 8;
 
 interface Props {
   editor: PlanEditor;
@@ -32,13 +36,22 @@ export function TargetFields({
       ),
     ),
   );
+  // The list starts with the newest models and the plan's own, which keeps the fields below it within reach.
+  const [hiddenIds, setHiddenIds] = useState(() =>
+    models
+      .slice(0, -INITIAL_MODEL_COUNT)
+      .map(({ id }) => id)
+      .filter(id => !targetIds.includes(id)),
+  );
+  const shownModels = models.filter(({ id }) => !hiddenIds.includes(id));
+  const hiddenCount = models.length - shownModels.length;
   return (
     <>
       <SectionLabel
         title={`Targets · ${targetIds.length} of ${MAX_TARGET_COUNT}`}
       />
       <RowGroup>
-        {models.map(model => {
+        {shownModels.map(model => {
           const isSelected = targetIds.includes(model.id);
           return (
             <TargetRow
@@ -50,6 +63,14 @@ export function TargetFields({
             />
           );
         })}
+        {hiddenCount > 0 && (
+          <ListRow
+            title="Show all"
+            titleTone="accent"
+            value={formatCount(hiddenCount, 'more model')}
+            onPress={() => setHiddenIds([])}
+          />
+        )}
         {models.length === 0 && (
           <ListRow
             title="No model is ready"

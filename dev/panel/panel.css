@@ -1,3 +1,7 @@
+/* The production build compiles light-dark() to variables that this rule defines. */
+:root {
+  color-scheme: dark light;
+}
 .preview-page,
 .host-message {
   color: light-dark(#1c1c1e, #fff);

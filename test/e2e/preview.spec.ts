@@ -1,3 +1,4 @@
+import { limitToOneThread, pressButton } from './support/actions';
 import { expect, openPreview, test } from './support/fixtures';
 
 test('a killed app can write neither records nor files', async ({ page }) => {
@@ -66,4 +67,41 @@ test('a mouse drag opens a swipe row without pressing it', async ({ page }) => {
 
   await page.getByLabel('Delete sample-tiny-Q8_0').click();
   await expect(page.getByRole('dialog')).toContainText('Delete');
+});
+
+test('the offline condition refuses a hub listing', async ({ page }) => {
+  await page.evaluate(() => window.preview.setConditions({ isOffline: true }));
+  const { repositoryUrl } = await page.evaluate(
+    () => window.preview.sampleUrls,
+  );
+  await pressButton(page, 'Add model');
+  await page.getByLabel('Repository URL').fill(repositoryUrl);
+  await pressButton(page, 'List files');
+  await expect(page.getByText('You are offline')).toBeVisible();
+});
+
+test('the background condition pauses a run until it is lifted', async ({
+  page,
+}) => {
+  await page.evaluate(() => window.preview.addSamples(['tiny']));
+  await limitToOneThread(page);
+  await page.evaluate(() =>
+    window.preview.setConditions({ isBackground: true }),
+  );
+  await pressButton(page, 'Run Sample comparison');
+  await expect(page.getByText('Paused', { exact: true })).toBeVisible();
+
+  await page.evaluate(() =>
+    window.preview.setConditions({ isBackground: false }),
+  );
+  await expect(page.getByRole('button', { name: 'Run again' })).toBeVisible();
+});
+
+test('a small RAM size makes a model too large', async ({ page }) => {
+  await page.evaluate(async () => {
+    await window.preview.addSamples(['small']);
+    await window.preview.setConditions({ totalRamMB: 32 });
+  });
+  await pressButton(page, 'Manage models');
+  await expect(page.getByRole('button', { name: /Too large/ })).toBeVisible();
 });

@@ -14,7 +14,7 @@ export function RunsErrorMessage({ message, onRetry }: Props) {
       title="Couldn't load the runs"
       message={message}
     >
-      <Button label="Try again" variant="secondary" onPress={onRetry} />
+      <Button label="Try again" onPress={onRetry} />
     </StatusMessage>
   );
 }

@@ -15,9 +15,9 @@ interface Props {
 }
 
 const NAME_LINE_HEIGHT = 20;
-const CHARACTER_WIDTH = 10;
+const CHARACTER_WIDTH = 9;
 /** A longer name wraps beside the content instead of moving it to the next line. */
-const MAX_UNWRAPPED_LENGTH = 19;
+const MAX_UNWRAPPED_LENGTH = 18;
 
 /** A row's color, name and sweep value. */
 export function RowHeader({ row, badges, children }: Props) {

@@ -40,7 +40,7 @@ export function RunList({
       aria-label="Saved runs"
       data={runs}
       // A swipeable row is costly to mount, so few are kept beyond the visible ones.
-      initialNumToRender={7}
+      initialNumToRender={8}
       maxToRenderPerBatch={3}
       windowSize={3}
       keyExtractor={run => run.id}

@@ -12,10 +12,10 @@ import {
   SwipeToDelete,
   Touchable,
 } from '../../components/ui';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RADIUS, SPACE, useColors } from '../../theme';
 import type { BenchmarkRun } from '../../types/run';
 import { formatDateTime, formatTime } from '../../utils/formatDate';
-import { formatCount } from '../../utils/formatQuantity';
 
 interface Props {
   run: BenchmarkRun;
@@ -43,15 +43,11 @@ export const RunListItem = memo(function RunListItemContent({
   const conclusion = describeConclusion(run);
   const isProblem =
     conclusion.tone === 'danger' || conclusion.tone === 'warning';
-  const facts = [
-    formatTime(run.startedAt),
-    formatCount(new Set(run.rows.map(row => row.targetId)).size, 'target'),
-    formatLeaderSpeed(run),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const time = formatTime(run.startedAt);
+  const speed = formatLeaderSpeed(run);
   const runLabel = `${run.planNameSnapshot}, ${formatDateTime(run.startedAt)}`;
   const deleteRun = () => onDelete([run]);
+  const labelStyle = useIsLargeText() ? styles.stackedLabel : styles.label;
   const colorStyle = {
     backgroundColor: colors.card,
     borderColor: isHighlighted ? colors.accent : colors.card,
@@ -74,26 +70,38 @@ export const RunListItem = memo(function RunListItemContent({
           <SelectionMark isSelected={isSelected} />
         </Touchable>
         <Touchable
-          aria-label={`${run.planNameSnapshot}, ${badge.label}, ${facts} · ${conclusion.title}`}
+          aria-label={[
+            run.planNameSnapshot,
+            badge.label,
+            `${time} · ${conclusion.title}`,
+            speed,
+          ]
+            .filter(Boolean)
+            .join(', ')}
           {...(!isActive && createDeleteActionProps(deleteRun))}
           onPress={() => onOpen(run)}
           style={styles.content}
         >
-          <AppText isBold numberOfLines={2}>
-            {run.planNameSnapshot}
-          </AppText>
-          <AppText
-            variant="footnote"
-            tone={isProblem ? conclusion.tone : undefined}
-            numberOfLines={2}
-          >
-            {conclusion.title}
-          </AppText>
           <RowLine>
-            <AppText variant="caption" tone="neutral" isFigure>
-              {facts}
+            <AppText isBold numberOfLines={3} style={labelStyle}>
+              {run.planNameSnapshot}
             </AppText>
             <Badge {...badge} />
+          </RowLine>
+          <RowLine>
+            <AppText
+              variant="footnote"
+              tone={isProblem ? conclusion.tone : 'neutral'}
+              numberOfLines={2}
+              style={labelStyle}
+            >
+              {`${time} · ${conclusion.title}`}
+            </AppText>
+            {speed !== null && (
+              <AppText variant="footnote" isBold isFigure>
+                {speed}
+              </AppText>
+            )}
           </RowLine>
         </Touchable>
       </View>
@@ -110,8 +118,10 @@ const styles = StyleSheet.create({
   },
   content: {
     flex: 1,
-    gap: 2,
+    gap: SPACE.xs,
     paddingVertical: SPACE.md,
     paddingRight: SPACE.lg,
   },
+  label: { flex: 1 },
+  stackedLabel: { width: '100%' },
 });

@@ -25,6 +25,13 @@ const INITIAL_STATE: PageState = {
   errorMessage: null,
 };
 
+/** An ended run never changes, so keeping its object spares its row a render. */
+function reuseEndedRuns(runs: BenchmarkRun[], shownRuns: BenchmarkRun[]) {
+  return runs.map(
+    run => shownRuns.find(({ id, endedAt }) => id === run.id && endedAt) ?? run,
+  );
+}
+
 /** Loads the runs of a plan, or of all plans, a page at a time. */
 export function useRunPages(planId: string | null): RunPages {
   const listRuns = useAppState('history', history => history.listRuns);
@@ -45,7 +52,10 @@ export function useRunPages(planId: string | null): RunPages {
       try {
         const page = await listRuns({ planId, cursor, limit: PAGE_SIZE });
         update = previous => ({
-          runs: cursor === null ? page.runs : [...previous.runs, ...page.runs],
+          runs:
+            cursor === null
+              ? reuseEndedRuns(page.runs, previous.runs)
+              : [...previous.runs, ...page.runs],
           cursor: page.nextCursor,
           isComplete: page.nextCursor === null,
           errorMessage: null,

@@ -1,9 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { findDifferenceIndex } from '../../benchmark/analysis/outputEvidence';
 import type { RowReport } from '../../benchmark/analysis/rowReports';
-import { AppText, SeriesDot } from '../../components/ui';
-import { SPACE } from '../../theme';
+import { AppText, EqualColumns, SeriesDot } from '../../components/ui';
 import { formatNumber } from '../../utils/formatQuantity';
 import { OutputSelector } from './OutputSelector';
 import { OutputText } from './OutputText';
@@ -36,11 +35,11 @@ export function OutputComparison({ outputs }: Props) {
           ? 'These outputs are identical.'
           : `They differ from character ${formatNumber(differenceIndex + 1)}.`}
       </AppText>
-      <View style={styles.columns}>
+      <EqualColumns minColumnWidth={110}>
         {SIDES.map(side => {
           const { report, text } = { left, right }[side];
           return (
-            <View key={side} style={styles.column}>
+            <View key={side}>
               <OutputSelector
                 title={`Output on the ${side}`}
                 options={options}
@@ -54,12 +53,7 @@ export function OutputComparison({ outputs }: Props) {
             </View>
           );
         })}
-      </View>
+      </EqualColumns>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: SPACE.sm },
-  column: { flex: 1 },
-});

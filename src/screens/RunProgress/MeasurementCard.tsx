@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RunProgress } from '../../benchmark/runner/runProgress';
 import { RowHeader } from '../../components/results/RowHeader';
@@ -6,16 +7,17 @@ import { AppText, Badge, Card } from '../../components/ui';
 import type { BenchmarkRun } from '../../types/run';
 import { HeadlineFigure } from './HeadlineFigure';
 import { LiveFigureRow } from './LiveFigureRow';
-import { StagePanel } from './StagePanel';
 import { RETRY_NOTES, STAGE_BADGES } from './stageText';
 
 interface Props {
   run: BenchmarkRun;
   progress: RunProgress;
+  /** Follows the figures. */
+  children?: ReactNode;
 }
 
 /** The measurement in progress. Its layout is the same in every stage, so nothing jumps. */
-export function MeasurementCard({ run, progress }: Props) {
+export function MeasurementCard({ run, progress, children }: Props) {
   const { stage, measurement, retryReason } = progress;
   const row = measurement && run.rows[measurement.rowIndex];
   const badge = <Badge {...STAGE_BADGES[stage]} />;
@@ -40,8 +42,8 @@ export function MeasurementCard({ run, progress }: Props) {
         )}
       </RowLine>
       <LiveFigureRow />
-      <StagePanel stage={stage} />
-      {retryReason && stage !== 'cancelling' && (
+      {children}
+      {retryReason && (stage === 'loading' || stage === 'generating') && (
         <AppText variant="footnote" tone="warning">
           {RETRY_NOTES[retryReason]}
         </AppText>

@@ -3,21 +3,25 @@ import { useEffect } from 'react';
 import {
   AppText,
   Button,
+  Card,
   Screen,
   ScreenScroll,
   SplitColumns,
 } from '../../components/ui';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppState } from '../../hooks/useAppState';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import type { ScreenProps } from '../../navigation/routes';
 import { MeasurementCard } from './MeasurementCard';
 import { OverallProgress } from './OverallProgress';
 import { RowStatusList } from './RowStatusList';
+import { StagePanel } from './StagePanel';
 import { getStageAnnouncement } from './stageText';
 import { useCancelConfirmation } from './useCancelConfirmation';
 
 /** Renders on stage changes only; the live figures subscribe on their own. */
 export function RunProgressScreen({ navigation }: ScreenProps<'RunProgress'>) {
+  const isWide = useIsWideLayout();
   const progress = useAppState('run', state => state.progress);
   const isActive = useAppState('run', state => state.activeRun !== null);
   const cancelRun = useAppState('run', state => state.cancelRun);
@@ -38,6 +42,7 @@ export function RunProgressScreen({ navigation }: ScreenProps<'RunProgress'>) {
     return null;
   }
   const { run } = progress;
+  const stagePanel = <StagePanel stage={progress.stage} />;
   return (
     <Screen
       title={run.planNameSnapshot}
@@ -62,13 +67,20 @@ export function RunProgressScreen({ navigation }: ScreenProps<'RunProgress'>) {
         )
       }
     >
-      <ScreenScroll>
+      <ScreenScroll isTextOnly>
         <OverallProgress run={run} isCancelling={isCancelling} />
         <SplitColumns
-          first={<MeasurementCard run={run} progress={progress} />}
+          first={
+            <>
+              <MeasurementCard run={run} progress={progress}>
+                {!isWide && stagePanel}
+              </MeasurementCard>
+              <RowStatusList run={run} progress={progress} />
+            </>
+          }
           second={
             <>
-              <RowStatusList run={run} progress={progress} />
+              {isWide && <Card>{stagePanel}</Card>}
               {!isCancelling && (
                 <AppText variant="footnote" tone="neutral" align="center">
                   Keep the app open. The screen stays on.

@@ -43,7 +43,7 @@ const WAITING_STAGES: Record<
   cancelling: {
     icon: CircleStop,
     message:
-      "Finished measurements are kept. A load can't be interrupted, so stopping may take a moment. You don't have to wait here.",
+      "Finished measurements are kept. A load can't be interrupted, so this may take a moment.",
   },
 };
 

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, useColors } from '../../theme';
 import { AppText } from './AppText';
 
 interface Props {
-  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Selectable monospace text, for model output and reports. */
-export function CodeBox({ style, children }: Props) {
+/** Selectable monospace text, for hashes, URLs and reports. */
+export function CodeBox({ children }: Props) {
   return (
-    <View style={[styles.box, { backgroundColor: useColors().field }, style]}>
+    <View style={[styles.box, { backgroundColor: useColors().field }]}>
       <AppText variant="code" selectable>
         {children}
       </AppText>

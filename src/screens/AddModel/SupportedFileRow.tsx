@@ -1,6 +1,6 @@
 import { FIT_LABELS, FIT_TONES, formatFit } from '../../components/models';
 import { Badge, ChoiceRow, joinDetails } from '../../components/ui';
-import { useMemoryEstimator } from '../../hooks/useMemoryEstimator';
+import { useMemoryEstimate } from '../../hooks/useMemoryEstimate';
 import type { SupportedFile } from '../../models/hub/classifyHubFiles';
 import { formatFileSize } from '../../utils/formatQuantity';
 
@@ -11,8 +11,7 @@ interface Props {
 }
 
 export function SupportedFileRow({ file, isSelected, onSelect }: Props) {
-  const estimateMemory = useMemoryEstimator();
-  const estimate = estimateMemory({ sizeBytes: file.size, metadata: null });
+  const estimate = useMemoryEstimate({ sizeBytes: file.size, metadata: null });
   const { fitLevel } = estimate;
   const details = [file.quantization ?? 'GGUF', formatFileSize(file.size)];
   return (

@@ -2,19 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { describeConclusion } from '../../benchmark/analysis/describeConclusion';
-import { formatMetricWithUnit } from '../../benchmark/metrics/formatMetric';
+import { formatLeaderSpeed } from '../../components/results/formatLeaderSpeed';
 import { IconTile, ListRow, RowGroup, SectionLabel } from '../../components/ui';
 import { useAppState } from '../../hooks/useAppState';
 import type { AppNavigation } from '../../navigation/routes';
 import type { BenchmarkRun } from '../../types/run';
-
-function describeLeaderSpeed(run: BenchmarkRun): string | null {
-  const ranking =
-    run.status === 'completed' ? run.comparison.speedRanking : null;
-  const speed =
-    ranking && run.summaries[ranking.leaderRowIndex]?.metrics.tokensPerSec;
-  return speed ? formatMetricWithUnit('tokensPerSec', speed.median) : null;
-}
 
 /** The latest run, and the latest completed one when that is older, so that a free user's result stays reachable. */
 export function LatestResults() {
@@ -45,7 +37,7 @@ export function LatestResults() {
             <ListRow
               key={run.id}
               title={title}
-              subtitle={[run.planNameSnapshot, describeLeaderSpeed(run)]
+              subtitle={[run.planNameSnapshot, formatLeaderSpeed(run)]
                 .filter(Boolean)
                 .join(' · ')}
               leading={

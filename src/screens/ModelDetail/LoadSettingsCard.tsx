@@ -11,14 +11,12 @@ import {
   TextField,
 } from '../../components/ui';
 import { useAppState } from '../../hooks/useAppState';
-import {
-  useMemoryEstimator,
-  type MemoryEstimator,
-} from '../../hooks/useMemoryEstimator';
+import { useMemoryEstimate } from '../../hooks/useMemoryEstimate';
 import {
   FLASH_ATTENTION_MODES,
   KV_CACHE_TYPES,
 } from '../../types/loadSettings';
+import type { MemoryEstimate } from '../../types/model';
 import { formatCount, formatNumber } from '../../utils/formatQuantity';
 import { FIELD_LABELS } from './modelFormSchema';
 import type { ModelForm } from './useModelForm';
@@ -35,13 +33,10 @@ const FLASH_ATTENTION_OPTIONS = FLASH_ATTENTION_MODES.map(value => ({
 /** Repeats the estimate, because the keyboard can push the Memory card out of view. */
 function getContextHint(
   { model, loadSettings }: ModelForm,
-  estimateMemory: MemoryEstimator,
+  estimate: MemoryEstimate,
 ): string {
   const trainedLength = model.metadata?.trainedContextLength;
-  const fit =
-    model.state === 'ready'
-      ? ` ${formatFit(estimateMemory(model, loadSettings))}.`
-      : '';
+  const fit = model.state === 'ready' ? ` ${formatFit(estimate)}.` : '';
   return trainedLength && loadSettings.contextLength > trainedLength
     ? `Longer than the ${formatNumber(trainedLength)} tokens it was trained on.${fit}`
     : `Prompt and output tokens.${fit}`;
@@ -53,7 +48,7 @@ interface Props {
 
 export function LoadSettingsCard({ form }: Props) {
   const { values, errors, editValues } = form;
-  const estimateMemory = useMemoryEstimator();
+  const estimate = useMemoryEstimate(form.model, form.loadSettings);
   const coreCount = useAppState('device', state => state.device.coreCount);
   const hasGpu = useHasGpu();
   const getNumberFieldProps = (
@@ -69,7 +64,7 @@ export function LoadSettingsCard({ form }: Props) {
     <Card>
       <TextField
         {...getNumberFieldProps('contextLength')}
-        hint={getContextHint(form, estimateMemory)}
+        hint={getContextHint(form, estimate)}
       />
       <EqualColumns>
         <TextField

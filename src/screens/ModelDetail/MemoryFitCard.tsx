@@ -13,7 +13,7 @@ import {
 } from '../../components/ui';
 import { BYTES_PER_MEMORY_MB } from '../../constants/units';
 import { useAppState } from '../../hooks/useAppState';
-import { useMemoryEstimator } from '../../hooks/useMemoryEstimator';
+import { useMemoryEstimate } from '../../hooks/useMemoryEstimate';
 import { getToneColors, SPACE, useColors } from '../../theme';
 import { areLoadSettingsEqual } from '../../types/loadSettings';
 import { formatMemorySize, formatNumber } from '../../utils/formatQuantity';
@@ -34,13 +34,12 @@ export function MemoryFitCard({ form }: Props) {
   const { model, loadSettings, values } = form;
   const { measuredPeak } = model;
   const colors = useColors();
-  const estimateMemory = useMemoryEstimator();
   const freeBytes = useAppState('device', state => state.status.freeRamBytes);
   const totalBytes = useAppState(
     'device',
     state => state.device.totalRamMB * BYTES_PER_MEMORY_MB,
   );
-  const { estimatedBytes, fitLevel } = estimateMemory(model, loadSettings);
+  const { estimatedBytes, fitLevel } = useMemoryEstimate(model, loadSettings);
   const wasKilled = model.memoryKillSettings.some(settings =>
     areLoadSettingsEqual(settings, loadSettings),
   );

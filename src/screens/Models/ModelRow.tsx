@@ -20,7 +20,7 @@ import {
   SwipeToDelete,
   Touchable,
 } from '../../components/ui';
-import { useMemoryEstimator } from '../../hooks/useMemoryEstimator';
+import { useMemoryEstimate } from '../../hooks/useMemoryEstimate';
 import { SPACE, useColors } from '../../theme';
 import type { ModelTarget } from '../../types/model';
 import { ModelRowControl } from './ModelRowControl';
@@ -39,8 +39,8 @@ export const ModelRow = memo(function ModelRowContent({
   const colors = useColors();
   const activity = useModelActivity(model.id);
   const { confirmDeletion } = useModelActions(model);
-  const estimateMemory = useMemoryEstimator();
-  const estimate = model.state === 'ready' ? estimateMemory(model) : null;
+  const memoryEstimate = useMemoryEstimate(model);
+  const estimate = model.state === 'ready' ? memoryEstimate : null;
   const isInTransfer = isTransferring(model);
   const hasError = model.state === 'failed' || model.state === 'unsupported';
   const lines = (

@@ -84,6 +84,10 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>) {
             <View style={styles.pane}>
               <ScreenList
                 data={models}
+                // A swipeable row is slow to mount, so rows render in small batches.
+                initialNumToRender={6}
+                maxToRenderPerBatch={2}
+                windowSize={5}
                 keyExtractor={model => model.id}
                 contentContainerStyle={styles.list}
                 ListHeaderComponent={<ModelListHeader models={models} />}

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { FIT_LABELS, FIT_TONES, useHasGpu } from '../../components/models';
 import { Badge, ChoiceRow, joinDetails } from '../../components/ui';
-import { useMemoryEstimator } from '../../hooks/useMemoryEstimator';
+import { useMemoryEstimate } from '../../hooks/useMemoryEstimate';
 import type { ModelTarget } from '../../types/model';
 import { formatMemorySize } from '../../utils/formatQuantity';
 
@@ -20,7 +20,7 @@ export const TargetRow = memo(function TargetRowContent({
   onToggle,
 }: Props) {
   const hasGpu = useHasGpu();
-  const { estimatedBytes, fitLevel } = useMemoryEstimator()(model);
+  const { estimatedBytes, fitLevel } = useMemoryEstimate(model);
   const backend = hasGpu && model.gpuLayers > 0 ? 'GPU' : 'CPU';
   const subtitle = joinDetails([
     model.quantization,

@@ -85,7 +85,7 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>) {
               <ScreenList
                 data={models}
                 // A swipeable row is slow to mount, so rows render in small batches.
-                initialNumToRender={6}
+                initialNumToRender={4}
                 maxToRenderPerBatch={2}
                 windowSize={5}
                 keyExtractor={model => model.id}

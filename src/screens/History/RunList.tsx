@@ -39,8 +39,8 @@ export function RunList({
     <ScreenList
       aria-label="Saved runs"
       data={runs}
-      // A swipeable row is costly to mount, so few are kept beyond the visible ones.
-      initialNumToRender={8}
+      // A swipeable row is costly to mount, so rows mount in small batches and few are kept.
+      initialNumToRender={5}
       maxToRenderPerBatch={3}
       windowSize={3}
       keyExtractor={run => run.id}

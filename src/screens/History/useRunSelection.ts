@@ -1,4 +1,4 @@
-import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import type { BenchmarkRun } from '../../types/run';
 
@@ -16,7 +16,11 @@ export function useRunSelection(runs: BenchmarkRun[]) {
   }, []);
   const clearSelection = () => setSelectedIds([]);
   // Back ends the selection. A screen above must still be able to close History.
-  const isFocused = useIsFocused();
-  usePreventRemove(isFocused && selectedRuns.length > 0, clearSelection);
+  const navigation = useNavigation();
+  usePreventRemove(selectedRuns.length > 0, ({ data }) =>
+    navigation.isFocused()
+      ? clearSelection()
+      : navigation.dispatch(data.action),
+  );
   return { selectedRuns, toggleRun, clearSelection };
 }

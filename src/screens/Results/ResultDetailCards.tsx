@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useContext, useDeferredValue } from 'react';
 import type { RowReport } from '../../benchmark/analysis/rowReports';
 import { LoadingMessage } from '../../components/ui';
 import type { BenchmarkRun } from '../../types/run';
@@ -14,7 +14,8 @@ interface Props {
 
 /** The cards that need the results as well as the run record. */
 export function ResultDetailCards({ run, reports }: Props) {
-  const results = useContext(ResultsContext);
+  // Deferred, so that rendering these cards yields to a tap on the figures above.
+  const results = useDeferredValue(useContext(ResultsContext));
   return results ? (
     <>
       <OutputsCard reports={reports} results={results} />

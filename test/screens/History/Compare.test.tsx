@@ -29,7 +29,7 @@ async function openCompare(runs: RunDetail[]) {
   const services = await openHistory(runs);
   await selectRuns(runs.length);
   await pressButton('Compare');
-  await screen.findByRole('tab', { name: 'Speed' });
+  await screen.findByRole('button', { name: MODEL.displayName });
   return services;
 }
 

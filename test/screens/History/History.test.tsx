@@ -151,6 +151,19 @@ test('a row toggles its selection while a run is selected', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a run that starts from a screen above closes History despite its selection', async () => {
+  setWindowWidth(1180);
+  await openHistory(buildRuns(1));
+  await selectRuns(1);
+  await pressButton(/^Open full results/);
+  await pressButton('Run again');
+  await screen.findByRole('button', { name: 'Cancel' });
+  expect(
+    screen.queryByText('1 selected', { includeHiddenElements: true }),
+  ).toBeNull();
+  await screen.findByRole('heading', { name: 'Timing' });
+});
+
 test('a failed read can be retried', async () => {
   const { storage } = await launchWithRuns(buildRuns(2));
   const getMany = jest.spyOn(storage, 'getMany');

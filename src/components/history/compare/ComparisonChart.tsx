@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { getMetricMax } from '../../../benchmark/analysis/rowReports';
 import type { MatchedTarget } from '../../../benchmark/compare/matchTargets';
 import { METRICS } from '../../../benchmark/metrics/metricDefinitions';
@@ -19,6 +19,9 @@ const TAB_OPTIONS = CHART_METRICS.map(key => ({
   label: METRICS[key].label,
 }));
 
+/** As many as a phone shows without scrolling. The others follow in an interruptible render. */
+const INITIAL_TARGET_COUNT = 2;
+
 interface Props {
   targets: MatchedTarget[];
   baselineIndex: number;
@@ -26,6 +29,7 @@ interface Props {
 
 export function ComparisonChart({ targets, baselineIndex }: Props) {
   const [metricKey, setMetricKey] = useState<MetricKey>('tokensPerSec');
+  const targetCount = useDeferredValue(Infinity, INITIAL_TARGET_COUNT);
   const { spokenUnit, betterDirection } = METRICS[metricKey];
   const reports = targets.flatMap(target =>
     target.reports.filter(report => report !== null),
@@ -42,7 +46,7 @@ export function ComparisonChart({ targets, baselineIndex }: Props) {
       />
       <Card>
         <CardTitle title={`${spokenUnit} · ${betterDirection} is better`} />
-        {targets.map((target, targetIndex) => (
+        {targets.slice(0, targetCount).map((target, targetIndex) => (
           <TargetBars
             key={targetIndex}
             target={target}

@@ -1,6 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { compareRuns } from '../../../benchmark/compare/compareRuns';
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import type { BenchmarkRun } from '../../../types/run';
 import { AppText, SplitColumns } from '../../ui';
 import { BaselinePicker } from './BaselinePicker';
@@ -9,8 +8,8 @@ import { ComparisonChart } from './ComparisonChart';
 import { DifferenceList } from './DifferenceList';
 import { TargetTable } from './TargetTable';
 
-/** With more targets the tables start collapsed, so that the view opens quickly. The chart shows the changes. */
-const MAX_EXPANDED_TABLE_COUNT = 3;
+/** With more pairs of target and run, only the first table starts expanded, so that the view opens quickly. */
+const MAX_EXPANDED_PAIR_COUNT = 6;
 
 interface Props {
   runs: BenchmarkRun[];
@@ -19,7 +18,8 @@ interface Props {
 
 export function ComparisonView({ runs, isSingleColumn }: Props) {
   const comparison = useMemo(() => compareRuns(runs), [runs]);
-  const hasTableColumn = useIsWideLayout() && !isSingleColumn;
+  // The tables follow the chart in an interruptible render.
+  const hasTables = useDeferredValue(true, false);
   const [baselineId, setBaselineId] = useState<string | null>(null);
   const baselineIndex = Math.max(
     0,
@@ -44,17 +44,19 @@ export function ComparisonView({ runs, isSingleColumn }: Props) {
       <DifferenceList differences={comparison.differences} />
     </>
   );
-  const tables = comparison.targets.map((target, targetIndex) => (
-    <TargetTable
-      key={targetIndex}
-      target={target}
-      baselineIndex={baselineIndex}
-      isInitiallyExpanded={
-        (targetIndex === 0 && hasTableColumn) ||
-        comparison.targets.length <= MAX_EXPANDED_TABLE_COUNT
-      }
-    />
-  ));
+  const pairCount = comparison.targets.length * runs.length;
+  const tables =
+    hasTables &&
+    comparison.targets.map((target, targetIndex) => (
+      <TargetTable
+        key={targetIndex}
+        target={target}
+        baselineIndex={baselineIndex}
+        isInitiallyExpanded={
+          targetIndex === 0 || pairCount <= MAX_EXPANDED_PAIR_COUNT
+        }
+      />
+    ));
   return isSingleColumn ? (
     <>
       {overview}

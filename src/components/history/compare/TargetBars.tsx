@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getRunLetter } from '../../../benchmark/compare/compareRuns';
 import { describeMissingFigure } from '../../../benchmark/compare/describeTarget';
@@ -17,7 +18,7 @@ interface Props {
   baselineIndex: number;
 }
 
-export function TargetBars(props: Props) {
+export const TargetBars = memo(function TargetBarsContent(props: Props) {
   const { target, metricKey, scaleMax, baselineIndex } = props;
   const changes = listChangeLabels(target, metricKey, baselineIndex);
   const lines = target.reports.map((report, runIndex) => ({
@@ -62,7 +63,7 @@ export function TargetBars(props: Props) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   group: { gap: SPACE.xs },

@@ -108,6 +108,26 @@ async function openLoading(page: Page) {
   await waitForText(page, /^Loading$/);
 }
 
+/** Starts the run during an import that never ends. */
+async function openWaiting(page: Page) {
+  const { models, plan } = simulateSupportRun();
+  await seedPreview(page, { models, plans: [plan], isPremium: true });
+  await page.evaluate(() => {
+    const { filePicker } = window.preview.services;
+    filePicker.pickFiles = async () => [
+      { uri: 'elm.gguf', name: 'elm.gguf', sizeBytes: 1000 },
+    ];
+    filePicker.copyToCache = () => new Promise(() => {});
+  });
+  await pressButtonStartingWith(page, 'Add model');
+  await page.getByRole('tab', { name: 'Import' }).click();
+  await pressButtonStartingWith(page, 'Choose files');
+  await page.getByRole('heading', { name: 'Models' }).waitFor();
+  await pressButtonStartingWith(page, 'Back');
+  await pressButtonStartingWith(page, `Run ${plan.name}`);
+  await waitForText(page, /^Waiting$/);
+}
+
 function setBackground(page: Page, isBackground: boolean) {
   return page.evaluate(changes => window.preview.setConditions(changes), {
     isBackground,
@@ -115,6 +135,7 @@ function setBackground(page: Page, isBackground: boolean) {
 }
 
 export const RUN_PROGRESS_SCENARIOS: Scenario[] = [
+  { name: 'run-waiting', open: openWaiting },
   { name: 'run-loading', open: openLoading },
   {
     name: 'run-generating',

@@ -21,12 +21,11 @@ export interface ValueRepository<Value> {
   saveValue(value: Value): Promise<void>;
 }
 
-export interface PlanRunStatistics {
+interface PlanRunStatistics {
   planId: string;
   /** The name in the plan's latest run, so that a deleted plan keeps one. */
   planName: string;
   runCount: number;
-  lastRunId: string;
   lastRunAt: string;
 }
 

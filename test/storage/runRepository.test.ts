@@ -145,7 +145,7 @@ describe('deleting', () => {
       runCount: 2,
       latestRunId: cancelled.run.id,
       latestCompletedRunId: completed.run.id,
-      plans: [{ runCount: 2, lastRunId: cancelled.run.id }],
+      plans: [{ runCount: 2, lastRunAt: cancelled.run.startedAt }],
     });
   });
 

@@ -20,7 +20,6 @@ const storedOverviewSchema = z.object({
       /** The length of the plan's index, tombstones included. */
       indexLength: z.int(),
       runCount: z.int(),
-      lastRunId: z.string(),
       lastRunAt: z.string(),
     }),
   ),
@@ -69,7 +68,6 @@ export function getIndexLength(
 export function getLastRunFields(run: RunHeader) {
   return {
     planName: run.planNameSnapshot,
-    lastRunId: run.id,
     lastRunAt: run.startedAt,
   };
 }

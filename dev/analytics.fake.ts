@@ -1,6 +1,6 @@
 import type { Analytics } from '../src/types/services/analytics';
 
-export interface RecordedEvent {
+interface RecordedEvent {
   event: string;
   props: { installId: string };
 }

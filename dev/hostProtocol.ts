@@ -24,7 +24,7 @@ export interface SampleUrls {
   fileUrls: string[];
 }
 
-export interface HostInfo {
+interface HostInfo {
   directoryPaths: DirectoryPaths;
   device: Device;
   sampleUrls: SampleUrls;

@@ -9,7 +9,7 @@ import { createFileRoute } from './fileRoute';
 import { isFromPreview } from './requestGuards';
 import { serveAppProcess, type AppProcess } from './serveAppProcess';
 
-export interface Host {
+interface Host {
   /** Adds the host's routes to a Vite server. */
   plugin: Plugin;
   close(): Promise<void>;

@@ -12,7 +12,7 @@ import { createViteConfig } from './viteConfig';
 
 const SAMPLE_SIZES = ['tiny', 'small', 'medium'] as const;
 
-export interface PreviewOptions {
+interface PreviewOptions {
   /** 0 selects a free port. */
   port: number;
   dataDirectory: string;

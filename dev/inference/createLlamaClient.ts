@@ -19,7 +19,7 @@ export interface GenerationRecord {
   highWaterMarkBytes: number | null;
 }
 
-export interface LlamaClient {
+interface LlamaClient {
   library: LlamaLibrary;
   /** The host's events must be delivered here. */
   events: InferenceEvents;

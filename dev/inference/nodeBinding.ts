@@ -31,7 +31,7 @@ export interface BindingContext extends Pick<ModelContext, 'tokenize'> {
   stopCompletion(): void;
 }
 
-export interface BindingContextClass {
+interface BindingContextClass {
   /** Loads synchronously. A failed load ends the process with SIGSEGV. */
   new (params: ContextParams): BindingContext;
   loadModelInfo(path: string, skippedKeys: string[]): object;

@@ -9,7 +9,7 @@ import {
   type WorkerFunctions,
 } from './workerProtocol';
 
-export interface WorkerListener extends WorkerEvents {
+interface WorkerListener extends WorkerEvents {
   emitLog(text: string): void;
 }
 

@@ -1,4 +1,4 @@
-export interface ModelShape {
+interface ModelShape {
   embeddingLength: number;
   feedForwardLength: number;
   layerCount: number;

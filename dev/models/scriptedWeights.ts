@@ -5,7 +5,7 @@ const NEXT_TOKEN_LOGIT = 40;
 /** Relative logit of skipping a sentence, which lets temperature and seed change the text. */
 const ALTERNATIVE_WEIGHT = 0.96;
 
-export interface ScriptedWeightsOptions {
+interface ScriptedWeightsOptions {
   scriptPieces: string[];
   vocabulary: string[];
   embeddingLength: number;

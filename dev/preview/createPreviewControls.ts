@@ -8,7 +8,7 @@ import { createPersistentServices } from './persistentServices';
 import type { PreviewControls } from './previewControls';
 import { startAppProcess, type AppProcess } from './startAppProcess';
 
-export interface PreviewScreen {
+interface PreviewScreen {
   showApp(services: AppServices): void;
   showMessage(text: string): void;
 }

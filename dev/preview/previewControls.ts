@@ -9,7 +9,7 @@ import type { GenerationRecord } from '../inference/createLlamaClient';
 import type { ModelSize } from '../models/modelOptions';
 import type { Conditions, ConditionsStore } from './conditions';
 
-export interface SeedContext {
+interface SeedContext {
   services: AppServices;
   repositories: Repositories;
   stores: AppStores;

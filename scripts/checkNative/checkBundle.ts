@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { BYTES_PER_STORAGE_MB } from '../../src/constants/units';
 import type { ReleaseBundle } from './buildReleaseBundle';
 
-export const MAX_BYTECODE_MB = 5.5;
+const MAX_BYTECODE_MB = 5.5;
 
 const TOOLING_PATH_PATTERN = /^(bench|dev|scripts|test)\//;
 

@@ -13,7 +13,7 @@ interface Dependencies {
   isMeasuring(): boolean;
 }
 
-export interface QueuedEventTracker extends EventTracker {
+interface QueuedEventTracker extends EventTracker {
   /** Sends the events that were queued during a measurement. */
   flushEvents(): void;
 }

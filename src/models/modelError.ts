@@ -6,8 +6,7 @@ import { getErrorCode, getErrorMessage } from '../utils/errors';
  * - `recoverable`: downloaded bytes are kept for Retry.
  * - `transient`: as `recoverable`, after the automatic retries.
  */
-export type ModelErrorKind =
-  'unsupported' | 'invalid' | 'recoverable' | 'transient';
+type ModelErrorKind = 'unsupported' | 'invalid' | 'recoverable' | 'transient';
 
 /** A failure to add a model. `message` is a user-facing title and `detail` its second line. */
 export class ModelError extends Error {

@@ -13,7 +13,7 @@ const FREE_ENTITLEMENT: Entitlement = {
 };
 
 /** The last verified entitlement, kept in storage so that premium works offline. */
-export interface EntitlementCache {
+interface EntitlementCache {
   loadEntitlement(): Promise<void>;
   getEntitlement(): Entitlement;
   markFreeRunUsed(): Promise<void>;

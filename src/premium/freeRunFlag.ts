@@ -2,7 +2,7 @@ import type { SecureFlag } from '../types/services/platform';
 
 export const FREE_RUN_FLAG_NAME = 'freeRunUsed';
 
-export type FreeRunStatus = 'unused' | 'used' | 'unreadable';
+type FreeRunStatus = 'unused' | 'used' | 'unreadable';
 
 /**
  * Combines the secure flag with `isUsedLocally`, and writes the flag when only

@@ -1,7 +1,7 @@
 import type { AppStateStatus } from 'react-native';
 import type { AppLifecycle } from '../types/services/platform';
 
-export interface AppStateSource {
+interface AppStateSource {
   readonly currentState: AppStateStatus;
   addEventListener(
     event: 'change',

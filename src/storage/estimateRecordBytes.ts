@@ -1,3 +1,4 @@
+import { mean } from 'jstat';
 import type { KeyValueStorage } from '../types/services/platform';
 import { PLAN_KEYS, RESULT_PREFIX, RUN_PREFIX } from './keys';
 
@@ -16,11 +17,9 @@ export async function estimateRecordBytes(
     }
     const stride = Math.ceil(keys.length / MAX_SAMPLE_SIZE);
     const sampleKeys = keys.filter((_, index) => index % stride === 0);
-    const sampleBytes = Object.values(await storage.getMany(sampleKeys)).reduce(
-      (sum, text) => sum + (text?.length ?? 0),
-      0,
-    );
-    totalBytes += (sampleBytes / sampleKeys.length) * keys.length;
+    const textByKey = await storage.getMany(sampleKeys);
+    const meanBytes = mean(sampleKeys.map(key => textByKey[key]?.length ?? 0));
+    totalBytes += meanBytes * keys.length;
   }
   return Math.round(totalBytes);
 }

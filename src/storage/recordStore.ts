@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../types/services/platform';
 /** Android's SQLite binds at most 999 variables in one statement. */
 const MAX_BATCH_SIZE = 400;
 
-export type StoredRecord<Value> =
+type StoredRecord<Value> =
   | { state: 'valid'; value: Value }
   | { state: 'missing' | 'corrupt'; value: null };
 

@@ -26,7 +26,7 @@ export const failureKindSchema = z.enum([
 ]);
 export type FailureKind = z.infer<typeof failureKindSchema>;
 
-export const timeSeriesPointSchema = z.object({
+const timeSeriesPointSchema = z.object({
   /** Monotonic time since the run started. */
   runTimeMs: z.int(),
   /** null outside the generation. */
@@ -36,7 +36,7 @@ export const timeSeriesPointSchema = z.object({
 });
 export type TimeSeriesPoint = z.infer<typeof timeSeriesPointSchema>;
 
-export const memoryDetailSchema = z.object({
+const memoryDetailSchema = z.object({
   /** Process memory immediately before the load. */
   baselineMB: z.int(),
   peakResidentMB: z.int(),
@@ -47,7 +47,6 @@ export const memoryDetailSchema = z.object({
   /** The sum of the GPU buffer sizes in the engine's log. */
   gpuBufferMB: z.int().nullable(),
 });
-export type MemoryDetail = z.infer<typeof memoryDetailSchema>;
 
 export const targetResultSchema = z.object({
   id: z.uuid(),

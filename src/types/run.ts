@@ -6,7 +6,7 @@ import { measurementStageSchema } from './result';
 import { runComparisonSchema, targetSummarySchema } from './summary';
 
 /** One target with one set of load settings. A sweep gives a target several rows. */
-export const runRowSchema = z.object({
+const runRowSchema = z.object({
   targetId: z.uuid(),
   targetName: z.string(),
   /** Selects the series color, which all rows of a target share. */
@@ -21,7 +21,7 @@ export const runRowSchema = z.object({
 });
 export type RunRow = z.infer<typeof runRowSchema>;
 
-export const runEnvironmentSchema = z.object({
+const runEnvironmentSchema = z.object({
   device: deviceSchema,
   appVersion: z.string(),
   engineVersion: z.string(),

@@ -28,7 +28,7 @@ export const TEST_POWER_STATE: PowerState = {
 };
 
 /** Tests assign the fields to change what the device reports. */
-export interface FakeDevice extends DeviceMonitor {
+interface FakeDevice extends DeviceMonitor {
   info: Device;
   freeRamBytes: number;
   residentBytes: number;

@@ -7,7 +7,8 @@ import type {
   GenerateOptions,
   LoadOptions,
 } from '../../src/types/services/engine';
-import { runFakeGeneration, sleep } from './fakeGeneration';
+import { sleep } from '../support/sleep';
+import { runFakeGeneration } from './fakeGeneration';
 import { DEFAULT_MODEL_SCRIPT } from './fakeModelScript';
 import type { FakeModelScript } from './fakeModelScript';
 
@@ -22,14 +23,14 @@ const IDLE_DEVICE: Pick<DeviceMonitor, 'sampleResources'> = {
   }),
 };
 
-export interface FakeLoadCall {
+interface FakeLoadCall {
   path: string;
   contextLength: number;
   gpuLayers: number;
   options: LoadOptions;
 }
 
-export interface FakeEngine extends Engine {
+interface FakeEngine extends Engine {
   /** The calls that change the engine's state, in order. */
   readonly calls: ('load' | 'generate' | 'cancel' | 'unload')[];
   readonly loadCalls: FakeLoadCall[];

@@ -5,7 +5,7 @@ import type {
 } from '../../src/types/services/filePicker';
 import type { MemoryFileSystem } from './memoryFileSystem';
 
-export interface FakeFilePicker extends FilePicker {
+interface FakeFilePicker extends FilePicker {
   /** Sets what `pickFiles` resolves from now on, and returns it. */
   selectFiles(
     selection: { name: string; bytes: Uint8Array | string }[],

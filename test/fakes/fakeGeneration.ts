@@ -3,6 +3,7 @@ import type {
   GenerateOptions,
   GenerationReport,
 } from '../../src/types/services/engine';
+import { sleep } from '../support/sleep';
 import type { FakeModelScript } from './fakeModelScript';
 
 const WORDS =
@@ -20,10 +21,6 @@ interface FakeGeneration {
   isStalled: boolean;
   isCancelled(): boolean;
   onToken(text: string): void;
-}
-
-export function sleep(durationMs: number): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, durationMs));
 }
 
 /** Returns the callback text of each token, or null for a withheld token. */

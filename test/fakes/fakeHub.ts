@@ -5,7 +5,7 @@ import type {
   HubRepository,
 } from '../../src/types/services/hub';
 
-export interface FakeHub extends HubClient {
+interface FakeHub extends HubClient {
   files: HubFile[];
   /** While set, every listing rejects with it. */
   error: HubError | null;

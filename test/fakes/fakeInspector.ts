@@ -1,6 +1,6 @@
 import type { ModelInspector } from '../../src/types/services/engine';
 
-export interface FakeInspector extends ModelInspector {
+interface FakeInspector extends ModelInspector {
   /** What `readMetadata` resolves for every file. */
   metadata: Record<string, string>;
   /** When set, `validateModel` rejects with it. */

@@ -1,6 +1,6 @@
 import type { SecureFlag } from '../../src/types/services/platform';
 
-export interface FakeSecureFlag extends SecureFlag {
+interface FakeSecureFlag extends SecureFlag {
   readonly flags: Map<string, boolean>;
   /** While false, `getFlag` rejects. */
   isReadable: boolean;

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../src/types/services/platform';
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   readonly entries: Map<string, string>;
 }
 

@@ -1,5 +1,6 @@
 import { launchApp } from '../../src/stores/launchApp';
 import { runPlan, seedScenario } from '../support/premiumScenario';
+import { sleep } from '../support/sleep';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -12,7 +13,7 @@ async function launchWithSlowFiles() {
   });
   const { appendText } = services.files;
   services.files.appendText = async (path, text) => {
-    await new Promise(resolve => setTimeout(resolve, 100));
+    await sleep(100);
     await appendText(path, text);
   };
   const { stores } = await launchApp(services);
@@ -49,7 +50,7 @@ test('deleting a run during its export leaves the export complete', async () => 
 test('Delete all data is refused when a run starts while it waits for a transfer', async () => {
   const { stores, plan } = await launchWithSlowFiles();
   stores.models.setState({
-    suspendTransfers: () => new Promise(resolve => setTimeout(resolve, 100)),
+    suspendTransfers: () => sleep(100),
   });
   const deletion = stores.data.getState().deleteAllData();
 

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { HttpResponseHead } from '../../types/services/fileSystem';
-import { subscribeToAbort } from '../abortSignal';
+import { forwardAbort } from '../../utils/abortSignal';
 import { toModelError } from '../modelError';
 import type { ChunkTiming } from './chunkSize';
 import { createConnectionError } from './downloadErrors';
@@ -53,7 +53,7 @@ async function receiveResponse(
     }
   }
 
-  const unsubscribe = subscribeToAbort(task.signal, () => controller.abort());
+  const stopForwarding = forwardAbort(task.signal, controller);
   try {
     const head = await files.downloadToFile({
       url: task.url,
@@ -76,7 +76,7 @@ async function receiveResponse(
   } catch (error) {
     throw refusal ?? toModelError(error, createConnectionError);
   } finally {
-    unsubscribe();
+    stopForwarding();
   }
 }
 

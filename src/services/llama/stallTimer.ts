@@ -1,6 +1,6 @@
 const TICK_MS = 5000;
 
-export interface StallTimer {
+interface StallTimer {
   /** Allows `timeoutMs` from now. It sets no timer, so it can be called for every token. */
   reset(timeoutMs: number): void;
   stop(): void;

@@ -1,3 +1,4 @@
+import { sum } from 'jstat';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getExportsDirectory } from '../../benchmark/export/exportPaths';
 import { getModelsDirectory } from '../../models/modelPaths';
@@ -13,7 +14,7 @@ export function createDataStore(
 
   async function getDirectoryBytes(directory: string) {
     const entries = await files.listDirectory(directory);
-    return entries.reduce((total, entry) => total + entry.sizeBytes, 0);
+    return sum(entries.map(entry => entry.sizeBytes));
   }
 
   return createStore<DataState>(() => ({

@@ -1,6 +1,6 @@
-import { subscribeToAbort } from '../../models/abortSignal';
 import { createOfflineError } from '../../models/download/downloadErrors';
 import { describeModelError, ModelError } from '../../models/modelError';
+import { subscribeToAbort } from '../../utils/abortSignal';
 import { downloadModelFile } from './downloadModelFile';
 import { RESUMED_STEP_PRIORITY, type Job } from './jobScheduler';
 import { lookUpHubChecksum } from './lookUpHubChecksum';

@@ -3,7 +3,7 @@ import type { BenchmarkRun } from '../run';
 import type { BillingOutcome, BillingProduct, PaywallReason } from './billing';
 
 /** Properties are counts and enum values only, so that no user text can be attached. */
-export interface AnalyticsEvents {
+interface AnalyticsEvents {
   model_added: { source: ModelTarget['source']; state: ModelTarget['state'] };
   run_finished: {
     status: BenchmarkRun['status'];

@@ -1,3 +1,4 @@
+import { INITIAL_CHUNK_BYTES } from '../../../src/models/download/chunkSize';
 import { buildGgufBytes } from '../../support/ggufBytes';
 import {
   launchModelsStore,
@@ -16,7 +17,6 @@ import {
   MODEL_BYTES,
   type TransferFixture,
 } from '../../support/transfers/transferFixture';
-import { INITIAL_CHUNK_BYTES } from '../../../src/models/download/chunkSize';
 
 const serveModel = serveRanges(MODEL_BYTES);
 

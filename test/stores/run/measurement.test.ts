@@ -1,6 +1,7 @@
 import { BYTES_PER_MEMORY_MB } from '../../../src/constants/units';
 import { DEFAULT_LOAD_SETTINGS } from '../../../src/types/loadSettings';
 import { TEST_DEVICE } from '../../fakes/fakeDevice';
+import { sleep } from '../../support/sleep';
 import { installFakeTimers, setUpRun } from './runHarness';
 
 installFakeTimers();
@@ -69,7 +70,7 @@ describe('figures', () => {
     await startRun();
     const { setMany } = services.storage;
     services.storage.setMany = async entries => {
-      await new Promise(resolve => setTimeout(resolve, 400));
+      await sleep(400);
       await setMany(entries);
     };
     await jest.advanceTimersByTimeAsync(60_000);

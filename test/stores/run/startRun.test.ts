@@ -1,4 +1,4 @@
-import { sleep } from '../../fakes/fakeGeneration';
+import { sleep } from '../../support/sleep';
 import { advanceUntil, installFakeTimers, setUpRun } from './runHarness';
 
 installFakeTimers();

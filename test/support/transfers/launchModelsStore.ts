@@ -5,6 +5,7 @@ import { createModelsStore } from '../../../src/stores/models/createModelsStore'
 import type { ModelsState } from '../../../src/stores/models/modelsState';
 import type { AppServices } from '../../../src/types/services';
 import { createWakeLock } from '../../../src/utils/wakeLock';
+import { sleep } from '../sleep';
 
 export const IMMEDIATE_RETRY_TIMING: DownloadTiming = {
   stallTimeoutMs: 20_000,
@@ -23,7 +24,7 @@ export async function waitUntil(condition: () => boolean): Promise<void> {
     if (Date.now() > deadlineMs) {
       throw new Error(`The condition was not met: ${condition}`);
     }
-    await new Promise(resolve => setTimeout(resolve, 2));
+    await sleep(2);
   }
 }
 

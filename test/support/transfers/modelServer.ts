@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export interface Reply {
+interface Reply {
   status: number;
   headers: Record<string, string | number>;
   body: Buffer;
@@ -11,7 +11,7 @@ export interface Reply {
   interruption?: { byteCount: number; kind: 'drop' | 'stall' };
 }
 
-export interface ServerRequest {
+interface ServerRequest {
   path: string;
   range: string | undefined;
   /** The first requested byte. */

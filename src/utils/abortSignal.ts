@@ -9,3 +9,11 @@ export function subscribeToAbort(
   }
   return () => signal.removeEventListener('abort', listener);
 }
+
+/** Aborts `controller` when `signal` aborts. Returns the function that unlinks them. */
+export function forwardAbort(
+  signal: AbortSignal,
+  controller: AbortController,
+): () => void {
+  return subscribeToAbort(signal, () => controller.abort());
+}

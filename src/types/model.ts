@@ -47,6 +47,8 @@ export const modelTargetSchema = loadSettingsSchema.extend({
   /** Generated file name, relative to the models directory. */
   localPath: z.string(),
   sha256: z.string().nullable(),
+  /** The `sha256` of a file that passed validation, which loads no weights, and then failed a full load. */
+  unloadableSha256: z.string().optional(),
   /** Absent for an imported file. */
   download: downloadRecordSchema.optional(),
   state: z.enum(['pending', 'downloading', 'ready', 'failed', 'unsupported']),

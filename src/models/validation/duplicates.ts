@@ -1,5 +1,5 @@
 import type { ModelTarget } from '../../types/model';
-import { ModelError } from '../modelError';
+import { createUnloadableFileError, ModelError } from '../modelError';
 
 export function createDuplicateError(original: ModelTarget): ModelError {
   return new ModelError(
@@ -16,5 +16,18 @@ export function assertUniqueFile(sha256: string, models: ModelTarget[]): void {
   );
   if (original) {
     throw createDuplicateError(original);
+  }
+}
+
+/** Throws a `ModelError` when the hash `sha256` failed a full load in any of `models`. */
+export function assertNoFailedLoad(
+  sha256: string,
+  models: ModelTarget[],
+): void {
+  const failedModel = models.find(model => model.unloadableSha256 === sha256);
+  if (failedModel) {
+    throw createUnloadableFileError(
+      `The same file already failed to load as “${failedModel.displayName}”. Delete that model, then add a good copy.`,
+    );
   }
 }

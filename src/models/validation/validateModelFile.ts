@@ -12,7 +12,7 @@ import {
   type ModelError,
 } from '../modelError';
 import { getModelPath, getPartialPath } from '../modelPaths';
-import { assertUniqueFile } from './duplicates';
+import { assertNoFailedLoad, assertUniqueFile } from './duplicates';
 
 type Services = Pick<AppServices, 'files' | 'inspector'>;
 type FileFacts = Pick<
@@ -83,6 +83,7 @@ export async function validateModelFile(
     );
   }
   assertUniqueFile(sha256, getModels());
+  assertNoFailedLoad(sha256, getModels());
 
   const sizeBytes = (await files.getFileSize(partialPath)) ?? 0;
   const path = getModelPath(files, model);

@@ -6,7 +6,6 @@ import {
   describeModelError,
   ModelError,
 } from '../../models/modelError';
-import type { ModelTarget } from '../../types/model';
 import type { StoreContext } from '../storeContext';
 import { addDownload } from './addDownload';
 import { deleteAllModels, deleteModel } from './deleteModels';
@@ -64,16 +63,6 @@ export function createModelsStore(
         .catch(throwWithDetail);
     }
 
-    async function failReadyModel(
-      modelId: string,
-      createError: (model: ModelTarget) => ModelError,
-    ): Promise<void> {
-      const model = records.getModel(modelId);
-      if (model?.state === 'ready') {
-        await saveFailure(context, modelId, createError(model));
-      }
-    }
-
     return {
       models: [],
       activityByModelId: {},
@@ -96,10 +85,25 @@ export function createModelsStore(
           });
         }
       },
-      markFileMissing: modelId =>
-        failReadyModel(modelId, createMissingFileError),
-      markFileInvalid: (modelId, detail) =>
-        failReadyModel(modelId, () => createUnloadableFileError(detail)),
+      async markFileMissing(modelId) {
+        const model = records.getModel(modelId);
+        if (model?.state === 'ready') {
+          await saveFailure(context, modelId, createMissingFileError(model));
+        }
+      },
+      async markFileInvalid(modelId, detail) {
+        const model = records.getModel(modelId);
+        if (model?.state === 'ready') {
+          await saveFailure(
+            context,
+            modelId,
+            createUnloadableFileError(detail),
+            {
+              unloadableSha256: model.sha256 ?? undefined,
+            },
+          );
+        }
+      },
       deleteModel: modelId =>
         deleteModel(context, modelId).catch(throwWithDetail),
       deleteAllModels: () => deleteAllModels(context).catch(throwWithDetail),

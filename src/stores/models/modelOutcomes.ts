@@ -59,8 +59,9 @@ export async function saveFailure(
   { records }: TransferContext,
   modelId: string,
   error: ModelError,
+  otherChanges: Partial<ModelTarget> = {},
 ): Promise<void> {
-  const changes = createFailureChanges(error);
+  const changes = { ...otherChanges, ...createFailureChanges(error) };
   await records
     .saveChanges(modelId, changes, null)
     .catch(() => records.showChanges(modelId, changes, null));

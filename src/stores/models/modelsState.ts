@@ -62,7 +62,7 @@ export interface ModelsState {
   setGpuEnabled(modelId: string, isEnabled: boolean): Promise<void>;
   /** Marks a Ready model Failed. */
   markFileMissing(modelId: string): Promise<void>;
-  /** Marks a Ready model Failed after the engine refused its file, which is kept. `detail` is user-facing. */
+  /** Marks a Ready model Failed after the engine refused its file, which is kept but cannot become Ready again. `detail` is user-facing. */
   markFileInvalid(modelId: string, detail: string): Promise<void>;
   /** Removes the record, stops any work on the model and deletes its files. */
   deleteModel(modelId: string): Promise<void>;

@@ -1,14 +1,30 @@
-import { ModelError } from '../../models/modelError';
+import { createUnloadableFileError, ModelError } from '../../models/modelError';
 import { getModelPath, getPartialPath } from '../../models/modelPaths';
 import type { ModelTarget } from '../../types/model';
 import { runDownloadJob } from './downloadJob';
 import type { TransferContext } from './transferContext';
 import { runValidationJob } from './validationJob';
 
+/** Deletes the file that failed a full load, or throws when a download could not bring other bytes. */
+async function discardUnloadableFile(
+  { services: { files } }: TransferContext,
+  model: ModelTarget,
+): Promise<void> {
+  if (model.source === 'local' || model.download?.expectedSha256) {
+    throw createUnloadableFileError(
+      'Delete this model, then add a good copy of the file.',
+    );
+  }
+  await files.deletePath(getModelPath(files, model));
+}
+
 async function restartJob(
   context: TransferContext,
   model: ModelTarget,
 ): Promise<void> {
+  if (model.sha256 === model.unloadableSha256) {
+    await discardUnloadableFile(context, model);
+  }
   const { files } = context.services;
   const path = getModelPath(files, model);
   const hasCompleteFile = (await files.getFileSize(path)) !== null;

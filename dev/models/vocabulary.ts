@@ -24,10 +24,10 @@ export function getTokenType(tokenId: number): number {
     : TOKEN_TYPE_IDS.normal;
 }
 
-/** Returns `size` token pieces in id order, which include `scriptPieces`. */
+/** Returns `pieceCount` token pieces in id order, which include `scriptPieces`. */
 export function buildVocabulary(
   scriptPieces: string[],
-  size: number,
+  pieceCount: number,
 ): string[] {
   // The tokenizer reaches a word only by merging through its prefixes.
   const prefixes = scriptPieces
@@ -43,11 +43,11 @@ export function buildVocabulary(
 
   // Letter sequences fill the rest, so that a prompt takes fewer tokens than characters.
   let sequences = [SPACE_MARKER, ...LETTERS_BY_FREQUENCY];
-  while (pieces.size < size) {
+  while (pieces.size < pieceCount) {
     sequences = sequences.flatMap(sequence =>
       LETTERS_BY_FREQUENCY.map(letter => sequence + letter),
     );
     sequences.forEach(sequence => pieces.add(sequence));
   }
-  return [...pieces].slice(0, size);
+  return [...pieces].slice(0, pieceCount);
 }

@@ -54,6 +54,7 @@ export function createEventTracker({
         }
       }
     } catch {
+      // Delivery is best effort, and the later events would fail in the same way.
       queue = [];
     } finally {
       isSending = false;

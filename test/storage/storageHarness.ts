@@ -27,12 +27,12 @@ export function createHarness(initialEntries?: Iterable<[string, string]>) {
   };
   const faults = { remainingWriteCount: Infinity };
 
-  function recordBatch(size: number) {
-    traffic.largestBatchSize = Math.max(traffic.largestBatchSize, size);
+  function recordBatch(keyCount: number) {
+    traffic.largestBatchSize = Math.max(traffic.largestBatchSize, keyCount);
   }
 
-  function admitWrite(size: number) {
-    recordBatch(size);
+  function recordWrite(keyCount: number) {
+    recordBatch(keyCount);
     if (faults.remainingWriteCount === 0) {
       throw new Error('Storage write failed.');
     }
@@ -48,11 +48,11 @@ export function createHarness(initialEntries?: Iterable<[string, string]>) {
       return values;
     },
     async setMany(entries) {
-      admitWrite(Object.keys(entries).length);
+      recordWrite(Object.keys(entries).length);
       await memory.setMany(entries);
     },
     async removeMany(keys) {
-      admitWrite(keys.length);
+      recordWrite(keys.length);
       await memory.removeMany(keys);
     },
     getAllKeys() {

@@ -1,4 +1,4 @@
-import { waitForDuration } from '../../benchmark/runner/waits';
+import { waitForDuration } from '../../utils/waits';
 import { ModelError } from '../modelError';
 import { deleteInterruptedResponses } from '../modelFiles';
 import { RestartError } from './downloadErrors';

@@ -39,11 +39,14 @@ export function toEngineError(error: unknown): EngineError {
   return new EngineError(kind, message);
 }
 
-function buildCancelledReport(text: string, count: number): GenerationReport {
+function buildCancelledReport(
+  text: string,
+  tokenCount: number,
+): GenerationReport {
   return {
     text,
     promptTokens: 0,
-    outputTokens: count,
+    outputTokens: tokenCount,
     stopReason: 'cancelled',
     enginePromptMs: null,
     enginePromptTokensPerSec: null,

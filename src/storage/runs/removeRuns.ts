@@ -19,7 +19,7 @@ const SEARCH_PAGE_SIZE = 10;
 
 type EntryFilter = (entry: IndexEntry) => boolean;
 
-/** Returns the matching entries, and their segments with tombstones in their place. */
+/** Returns the matching entries, and their segments with each replaced by a tombstone. */
 async function removeEntries(
   records: RecordStore,
   segmentKeys: string[],

@@ -17,6 +17,7 @@ export async function createDeviceStore(
     engineInfo,
     status: initialStatus,
     async refreshStatus() {
+      // A failed reading keeps the previous status on screen.
       const status = await services.device
         .getStatus()
         .catch(() => get().status);

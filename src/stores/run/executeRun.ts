@@ -6,8 +6,8 @@ import { createRunRecorder } from '../../benchmark/runner/runRecorder';
 import type { RunEnding } from '../../benchmark/runner/runRecords';
 import type { RunSession } from '../../benchmark/runner/runSession';
 import { resolveRunTargets } from '../../benchmark/runner/runTarget';
-import { waitForAbort, waitForDuration } from '../../benchmark/runner/waits';
 import { getErrorMessage } from '../../utils/errors';
+import { waitForAbort, waitForDuration } from '../../utils/waits';
 import type { PreparedRun } from './prepareRun';
 import { createProgressReporter } from './progressReporter';
 import type { RunDependencies } from './runDependencies';
@@ -72,6 +72,7 @@ async function finishRun(
   requestedEnding: RunEnding,
   isFreeRun: boolean,
 ): Promise<void> {
+  // A failed reading must not keep the run from being stored.
   const powerEnd = await services.device.getPowerState().catch(() => null);
   // A cancel that arrives after the last result has nothing left to stop.
   const ending: RunEnding =
@@ -111,19 +112,18 @@ async function superviseRun(
   const cancellation = waitForAbort(session.signal).then((): RunEnding => ({
     reason: 'cancelled',
   }));
-  let measuring = Promise.resolve<RunEnding | null>(null);
+  let measuredEnding: Promise<RunEnding> | undefined;
   const ending = await wakeLock
     .holdDuring(() => {
-      const measured = measureRun(dependencies, session).catch(
+      measuredEnding = measureRun(dependencies, session).catch(
         describeRunError,
       );
-      measuring = measured;
       // A load cannot be interrupted, so a cancelled run is stored without waiting for it.
-      return Promise.race([measured, cancellation]);
+      return Promise.race([measuredEnding, cancellation]);
     })
     .catch(describeRunError);
   await finishRun(dependencies, session, ending, isFreeRun);
-  if ((await measuring)?.reason === 'error') {
+  if ((await measuredEnding)?.reason === 'error') {
     // The error can be a failed `unload`, which gets one more attempt.
     await services.engine.unload().catch(() => {});
   }

@@ -28,14 +28,14 @@ export function createProgressReporter({
 }: Dependencies): ProgressReporter & { dispose(): void } {
   let timeEstimate: TimeEstimate | null = null;
 
+  const getRunRemainingMs = () =>
+    getRemainingMs(timeEstimate, clock.getMonotonicTimeMs());
+
   // Without a trailing call, no render can fall into the next timed interval.
   const publishFigures = throttle(
     (figures: Partial<LiveFigures>) => {
       if (!signal.aborted) {
-        const remainingMs = getRemainingMs(
-          timeEstimate,
-          clock.getMonotonicTimeMs(),
-        );
+        const remainingMs = getRunRemainingMs();
         store.setState(({ live }) => ({
           live: { ...live, ...figures, remainingMs },
         }));
@@ -53,10 +53,7 @@ export function createProgressReporter({
       }
       publishFigures.cancel();
       const { thermalState } = store.getState().live;
-      const remainingMs = getRemainingMs(
-        timeEstimate,
-        clock.getMonotonicTimeMs(),
-      );
+      const remainingMs = getRunRemainingMs();
       const run = recorder.getRun();
       store.setState({
         activeRun: run,

@@ -33,8 +33,9 @@ async function relaunch(
   };
   services.device.lastExitReason = exitReason;
   const { stores } = await launchApp(services);
-  const { latestRun, getRunDetail } = stores.history.getState();
-  return { services, stores, detail: await getRunDetail(latestRun?.id ?? '') };
+  const { latestRun: run, getResults } = stores.history.getState();
+  const detail = run && { run, results: await getResults(run) };
+  return { services, stores, detail };
 }
 
 async function killWhileLoadingSecondTarget(exitReason: ExitReason) {

@@ -39,13 +39,12 @@ export async function setUpRun(setup?: RunSetup) {
   }
 
   async function readStoredRun(): Promise<RunDetail> {
-    const detail = await stores.history
-      .getState()
-      .getRunDetail(getState().progress?.run.id ?? '');
-    if (!detail) {
+    const { getRun, getResults } = stores.history.getState();
+    const run = await getRun(getState().progress?.run.id ?? '');
+    if (!run) {
       throw new Error('The latest run is not in storage');
     }
-    return detail;
+    return { run, results: await getResults(run) };
   }
 
   async function finishRun() {

@@ -1,4 +1,4 @@
-import type { AppLifecycle } from '../../types/services/platform';
+import type { AppLifecycle } from '../types/services/platform';
 
 /** Resolves when `subscribe` calls back or `signal` aborts, and then unsubscribes from both. */
 function waitForEvent(

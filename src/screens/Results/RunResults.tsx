@@ -76,13 +76,13 @@ export const RunResults = memo(function RunResultsContent({
       <ScreenScroll>
         {isUnsaved && <UnsavedBanner />}
         <ConclusionCard run={run} />
-        <BestSettingsCard run={run} reports={reports} />
         {hasMeasurements ? (
           <SplitColumns
             first={
               <>
                 <TimingCard run={run} reports={reports} Details={RowDetails} />
                 <ResourceCards reports={measuredReports} />
+                <BestSettingsCard run={run} reports={reports} />
                 <RequirementsCard run={run} reports={measuredReports} />
               </>
             }

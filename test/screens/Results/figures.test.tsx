@@ -97,6 +97,20 @@ describe('Results', () => {
     expect(screen.getByText(/^(Best|Ahead)$/)).toHaveTextContent(badge);
   });
 
+  it("shows a sweep's best settings below the timing, memory and thermal cards", async () => {
+    await openResults(
+      buildScenario([buildRepeats([20, 20]), buildRepeats([40, 40])], {
+        plan: { sweep: { parameter: 'threadCount', values: [2, 4] } },
+      }),
+    );
+
+    const titles = ['Timing', 'Memory peak', 'Thermal', 'Best settings'];
+    const headings = screen.getAllByRole('heading', {
+      name: new RegExp(`^(${titles.join('|')})$`),
+    });
+    expect(headings.map(heading => heading.props.children)).toEqual(titles);
+  });
+
   it('does not say that a row with empty output meets the requirements', async () => {
     const requirements = {
       ...DEFAULT_PLAN_SETTINGS.requirements,
@@ -134,7 +148,7 @@ describe('Results', () => {
     );
 
     expect(
-      screen.getByRole('img', {
+      await screen.findByRole('img', {
         name: 'Chart of 9 s: highest speed 40.0 tokens per second, highest memory 1,090 megabytes, hottest thermal state fair.',
       }),
     ).toBeOnTheScreen();

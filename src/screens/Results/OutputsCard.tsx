@@ -1,4 +1,5 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RowReport } from '../../benchmark/analysis/rowReports';
 import { selectRowResults } from '../../benchmark/analysis/summarizeRow';
@@ -15,7 +16,10 @@ interface Props {
   results: TargetResult[];
 }
 
-export function OutputsCard({ reports, results }: Props) {
+export const OutputsCard = memo(function OutputsCardContent({
+  reports,
+  results,
+}: Props) {
   const colors = useColors();
   const expandedCount = useIsWideLayout() ? 2 : 1;
   const okResults = results.filter(result => result.status === 'ok');
@@ -61,7 +65,7 @@ export function OutputsCard({ reports, results }: Props) {
       </RowGroup>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // As wide as a series dot, so that the titles align.

@@ -14,12 +14,15 @@ interface Props {
 
 /** The cards that need the results as well as the run record. */
 export function ResultDetailCards({ run, reports }: Props) {
-  // Deferred, so that rendering these cards yields to a tap on the figures above.
-  const results = useDeferredValue(useContext(ResultsContext));
+  const results = useContext(ResultsContext);
+  // The chart joins thousands of points, so it follows the outputs in an interruptible render.
+  const chartResults = useDeferredValue(results);
   return results ? (
     <>
       <OutputsCard reports={reports} results={results} />
-      <SpeedChartCard run={run} reports={reports} results={results} />
+      {chartResults && (
+        <SpeedChartCard run={run} reports={reports} results={chartResults} />
+      )}
     </>
   ) : (
     <LoadingMessage message="Loading outputs…" />

@@ -55,10 +55,7 @@ export function useRunDetail(runId: string) {
       const run = await history.getState().getRun(runId);
       if (run) {
         showRun(run, null);
-      }
-      const detail = run && (await history.getState().getRunDetail(runId));
-      if (detail) {
-        showRun(detail.run, detail.results);
+        showRun(run, await history.getState().getResults(run));
       } else {
         update({ status: 'missing' });
       }

@@ -39,6 +39,8 @@ export function createHistoryStore(
 
     getRun: runId => runs.getRun(runId),
 
+    getResults: run => runs.getResults(run),
+
     async getRunDetail(runId) {
       const run = await runs.getRun(runId);
       return run && { run, results: await runs.getResults(run) };

@@ -17,6 +17,7 @@ export interface HistoryState {
   /** Reloads the fields above; call it after a run is stored. */
   refreshOverview(): Promise<void>;
   getRun(runId: string): Promise<BenchmarkRun | null>;
+  getResults(run: BenchmarkRun): Promise<TargetResult[]>;
   getRunDetail(runId: string): Promise<RunDetail | null>;
   listRuns(query: RunQuery): Promise<RunPage>;
   deleteRuns(runIds: string[]): Promise<void>;

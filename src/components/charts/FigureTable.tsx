@@ -13,7 +13,8 @@ export interface FigureTableRow {
 }
 
 interface Props {
-  title: string;
+  /** The heading column's title. */
+  title?: string;
   columnTitles: string[];
   /** The heading's minimum width. The cells move below it when both do not fit. */
   headingWidth: number;
@@ -27,6 +28,10 @@ const HEADING_GROWTH_UNIT = 32;
 /** Above this, four columns no longer fit a phone, so each cell gets a line of its own. */
 const MAX_COLUMN_FONT_SCALE = 1.2;
 
+export function useIsTableStacked(): boolean {
+  return useWindowDimensions().fontScale > MAX_COLUMN_FONT_SCALE;
+}
+
 export function FigureTable({
   title,
   columnTitles,
@@ -35,7 +40,7 @@ export function FigureTable({
 }: Props) {
   const { divider } = useColors();
   const { fontScale } = useWindowDimensions();
-  const isStacked = fontScale > MAX_COLUMN_FONT_SCALE;
+  const isStacked = useIsTableStacked();
   const headingStyle = {
     flexBasis: headingWidth * fontScale,
     flexGrow: headingWidth / HEADING_GROWTH_UNIT,
@@ -61,7 +66,7 @@ export function FigureTable({
   return (
     <View>
       <View aria-hidden style={styles.header}>
-        {renderTitle(title)}
+        {title !== undefined && renderTitle(title)}
         {!isStacked && (
           <View style={cellsStyle}>
             {columnTitles.map(text => renderTitle(text, 'right'))}

@@ -11,6 +11,7 @@ import type { TargetResult } from '../../types/result';
 import { formatDuration } from '../../utils/formatQuantity';
 import {
   FigureTable,
+  useIsTableStacked,
   type FigureTableRow,
 } from '../../components/charts/FigureTable';
 import { ROW_TIMING_KEYS } from '../../components/results/rowText';
@@ -42,29 +43,33 @@ function describeConditions(result: TargetResult): string {
     .join(' · ');
 }
 
-function buildTableRow(result: TargetResult): FigureTableRow {
-  const heading = String(result.repeatIndex + 1);
+function buildTableRow(
+  result: TargetResult,
+  isStacked: boolean,
+): FigureTableRow {
+  const repeatNumber = String(result.repeatIndex + 1);
   const remark = describeConditions(result);
   const spokenFigures = COLUMN_KEYS.map(key =>
     formatSpokenMetric(key, result[key]),
   );
   return {
-    heading,
+    heading: isStacked ? `Repeat ${repeatNumber}` : repeatNumber,
     cells: COLUMN_KEYS.map(key => ({ text: formatMetric(key, result[key]) })),
     remark,
-    sentence: `Repeat ${heading}: ${spokenFigures.join(', ')}. ${remark}`,
+    sentence: `Repeat ${repeatNumber}: ${spokenFigures.join(', ')}. ${remark}`,
   };
 }
 
 export function RepeatTable({ results }: Props) {
+  const isStacked = useIsTableStacked();
   return (
     <FigureTable
-      title="#"
+      title={isStacked ? undefined : '#'}
       headingWidth={16}
       columnTitles={COLUMN_KEYS.map(
         key => `${METRICS[key].label}\n${METRICS[key].unit}`,
       )}
-      rows={results.map(buildTableRow)}
+      rows={results.map(result => buildTableRow(result, isStacked))}
     />
   );
 }

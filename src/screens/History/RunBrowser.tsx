@@ -36,7 +36,7 @@ export function RunBrowser({ navigation }: Props) {
   const { selectedRuns, toggleRun, clearSelection } = useRunSelection(
     pages.runs,
   );
-  const deleteRuns = useRunDeletion(pages.removeRuns);
+  const deleteRuns = useRunDeletion(pages);
 
   const runIds = selectedRuns.map(run => run.id);
   const hasSelection = runIds.length > 0;
@@ -116,13 +116,13 @@ export function RunBrowser({ navigation }: Props) {
             onDelete={deleteRuns}
           />
         </View>
-        {isWide && (
+        {isWide && detailRun && (
           <View style={styles.detailPane}>
             <ScreenScroll>
               {isComparing ? (
                 <ComparisonView runs={selectedRuns} isSingleColumn />
               ) : (
-                detailRun && <RunSummary run={detailRun} onOpen={openRun} />
+                <RunSummary run={detailRun} onOpen={openRun} />
               )}
             </ScreenScroll>
           </View>

@@ -3,6 +3,7 @@ import { useDialogs } from '../../components/dialogs';
 import { useAppState } from '../../hooks/useAppState';
 import type { BenchmarkRun } from '../../types/run';
 import { formatDateTime } from '../../utils/formatDate';
+import type { RunPages } from './useRunPages';
 
 function describeDeletion(runs: BenchmarkRun[]) {
   const [run] = runs;
@@ -17,8 +18,11 @@ function describeDeletion(runs: BenchmarkRun[]) {
       };
 }
 
-/** Returns a function that deletes runs after a confirmation. */
-export function useRunDeletion(onDeleted: (runIds: string[]) => void) {
+/**
+ * Returns a function that deletes runs after a confirmation. Their rows are
+ * removed without waiting for storage, and a failure reloads the list.
+ */
+export function useRunDeletion({ removeRuns, reloadRuns }: RunPages) {
   const dialogs = useDialogs();
   const deleteRuns = useAppState('history', history => history.deleteRuns);
   return useCallback(
@@ -30,12 +34,18 @@ export function useRunDeletion(onDeleted: (runIds: string[]) => void) {
       });
       if (isConfirmed) {
         const runIds = runs.map(run => run.id);
-        await dialogs.runAction("Couldn't delete", async () => {
-          await deleteRuns(runIds);
-          onDeleted(runIds);
-        });
+        removeRuns(runIds);
+        const isDeleted = await dialogs.runAction("Couldn't delete", () =>
+          deleteRuns(runIds),
+        );
+        if (isDeleted) {
+          // A page that loaded during the deletion can contain the runs again.
+          removeRuns(runIds);
+        } else {
+          reloadRuns();
+        }
       }
     },
-    [deleteRuns, dialogs, onDeleted],
+    [deleteRuns, dialogs, reloadRuns, removeRuns],
   );
 }

@@ -15,6 +15,7 @@ interface PageState {
 
 export interface RunPages extends Omit<PageState, 'cursor'> {
   loadNextPage(): void;
+  reloadRuns(): void;
   removeRuns(runIds: string[]): void;
 }
 
@@ -74,9 +75,10 @@ export function useRunPages(planId: string | null): RunPages {
     [listRuns, planId],
   );
 
-  useEffect(() => {
+  const reloadRuns = useCallback(() => {
     loadPage(null);
-  }, [loadPage, listVersion]);
+  }, [loadPage]);
+  useEffect(reloadRuns, [reloadRuns, listVersion]);
 
   // An empty list cannot be scrolled to request the runs that follow.
   useEffect(() => {
@@ -94,6 +96,7 @@ export function useRunPages(planId: string | null): RunPages {
 
   return {
     ...state,
+    reloadRuns,
     removeRuns,
     loadNextPage() {
       if (!state.isComplete && latestRequestRef.current === null) {

@@ -2,11 +2,6 @@ import type { HubFile } from '../../types/services/hub';
 import { getQuantizationFromFileName } from '../quantization';
 import { getOtherFormatName, hasGgufExtension } from '../url/fileFormats';
 
-export interface SupportedFile extends HubFile {
-  fileName: string;
-  quantization: string | null;
-}
-
 export interface UnsupportedFile extends HubFile {
   /** User-facing. */
   reason: string;
@@ -14,7 +9,7 @@ export interface UnsupportedFile extends HubFile {
 
 export interface ClassifiedFiles {
   /** Smallest first. */
-  supportedFiles: SupportedFile[];
+  supportedFiles: HubFile[];
   unsupportedFiles: UnsupportedFile[];
 }
 
@@ -31,12 +26,21 @@ const UNSUPPORTED_GGUF_NAMES = [
   },
 ];
 
-function getUnsupportedReason(fileName: string, sizeBytes: number) {
+export function getHubFileName({ path }: HubFile): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+export function getHubFileQuantization(file: HubFile): string | null {
+  return getQuantizationFromFileName(getHubFileName(file));
+}
+
+function getUnsupportedReason(file: HubFile) {
+  const fileName = getHubFileName(file);
   if (!hasGgufExtension(fileName)) {
     const formatName = getOtherFormatName(fileName);
     return formatName ? `${formatName} format` : 'Not a GGUF file';
   }
-  if (sizeBytes === 0) {
+  if (file.size === 0) {
     return 'Empty file';
   }
   return UNSUPPORTED_GGUF_NAMES.find(({ pattern }) => pattern.test(fileName))
@@ -44,16 +48,14 @@ function getUnsupportedReason(fileName: string, sizeBytes: number) {
 }
 
 export function classifyHubFiles(files: HubFile[]): ClassifiedFiles {
-  const supportedFiles: SupportedFile[] = [];
+  const supportedFiles: HubFile[] = [];
   const unsupportedFiles: UnsupportedFile[] = [];
   for (const file of files) {
-    const fileName = file.path.slice(file.path.lastIndexOf('/') + 1);
-    const reason = getUnsupportedReason(fileName, file.size);
+    const reason = getUnsupportedReason(file);
     if (reason) {
       unsupportedFiles.push({ ...file, reason });
     } else {
-      const quantization = getQuantizationFromFileName(fileName);
-      supportedFiles.push({ ...file, fileName, quantization });
+      supportedFiles.push(file);
     }
   }
   supportedFiles.sort((first, second) => first.size - second.size);
@@ -65,6 +67,9 @@ export function filterFilesByPath<File extends HubFile>(
   files: File[],
   filterText: string,
 ): File[] {
+  if (filterText === '') {
+    return files;
+  }
   const words = filterText.toLowerCase().split(/\s+/);
   return files.filter(file => {
     const path = file.path.toLowerCase();

@@ -11,7 +11,7 @@ import {
   MAX_LISTING_PAGE_COUNT,
 } from './listingLimits';
 
-export interface HubFailureText {
+interface HubFailureText {
   title: string;
   message: string;
 }

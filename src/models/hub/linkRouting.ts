@@ -1,7 +1,14 @@
-import { HubError, type HubFailureKind } from '../../types/services/hub';
+import {
+  HubError,
+  type HubFailureKind,
+  type HubFile,
+} from '../../types/services/hub';
 import { hasGgufExtension } from '../url/fileFormats';
 import type { ModelLink, RepositoryLink } from '../url/parseModelLink';
-import type { ClassifiedFiles, SupportedFile } from './classifyHubFiles';
+import {
+  getHubFileQuantization,
+  type ClassifiedFiles,
+} from './classifyHubFiles';
 
 /** What a plain file server can answer to a listing request. */
 const FILE_SERVER_FAILURES: HubFailureKind[] = [
@@ -25,10 +32,10 @@ export function isFileServerFailure(error: unknown): boolean {
   return error instanceof HubError && FILE_SERVER_FAILURES.includes(error.kind);
 }
 
-function findLinkedFiles(link: RepositoryLink, files: SupportedFile[]) {
+function findLinkedFiles(link: RepositoryLink, files: HubFile[]) {
   const tag = link.quantizationTag?.toUpperCase();
   if (tag) {
-    return files.filter(file => file.quantization?.toUpperCase() === tag);
+    return files.filter(file => getHubFileQuantization(file) === tag);
   }
   return link.filePath
     ? files.filter(file => file.path === link.filePath)

@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { Button } from '../../components/ui';
-import type { SupportedFile } from '../../models/hub/classifyHubFiles';
+import type { HubFile } from '../../types/services/hub';
 import { DownloadFooter } from './DownloadFooter';
 import type { LinkForm } from './useLinkForm';
 import type { useModelAdder } from './useModelAdder';
@@ -9,7 +9,7 @@ import type { useModelAdder } from './useModelAdder';
 interface Props {
   form: LinkForm;
   adder: ReturnType<typeof useModelAdder>;
-  selectedFile: SupportedFile | undefined;
+  selectedFile: HubFile | undefined;
 }
 
 export function AddModelFooter({ form, adder, selectedFile }: Props) {

@@ -1,8 +1,8 @@
 import Download from 'lucide-react-native/icons/download';
 import { AppText, Button } from '../../components/ui';
 import { useAppState } from '../../hooks/useAppState';
-import type { SupportedFile } from '../../models/hub/classifyHubFiles';
 import { STORAGE_RESERVE_BYTES } from '../../models/storageReserve';
+import type { HubFile } from '../../types/services/hub';
 import { formatFileSize } from '../../utils/formatQuantity';
 
 function StorageNote(props: { sizeBytes: number; freeBytes: number }) {
@@ -23,9 +23,9 @@ function StorageNote(props: { sizeBytes: number; freeBytes: number }) {
 }
 
 interface Props {
-  file: SupportedFile | undefined;
+  file: HubFile | undefined;
   isBusy: boolean;
-  onDownload: (file: SupportedFile) => void;
+  onDownload: (file: HubFile) => void;
 }
 
 export function DownloadFooter({ file, isBusy, onDownload }: Props) {

@@ -1,11 +1,12 @@
 import { FIT_LABELS, FIT_TONES, formatFit } from '../../components/models';
 import { Badge, ChoiceRow, joinDetails } from '../../components/ui';
 import { useMemoryEstimate } from '../../hooks/useMemoryEstimate';
-import type { SupportedFile } from '../../models/hub/classifyHubFiles';
+import { getHubFileQuantization } from '../../models/hub/classifyHubFiles';
+import type { HubFile } from '../../types/services/hub';
 import { formatFileSize } from '../../utils/formatQuantity';
 
 interface Props {
-  file: SupportedFile;
+  file: HubFile;
   isSelected: boolean;
   onSelect: () => void;
 }
@@ -13,7 +14,10 @@ interface Props {
 export function SupportedFileRow({ file, isSelected, onSelect }: Props) {
   const estimate = useMemoryEstimate({ sizeBytes: file.size, metadata: null });
   const { fitLevel } = estimate;
-  const details = [file.quantization ?? 'GGUF', formatFileSize(file.size)];
+  const details = [
+    getHubFileQuantization(file) ?? 'GGUF',
+    formatFileSize(file.size),
+  ];
   return (
     <ChoiceRow
       role="radio"

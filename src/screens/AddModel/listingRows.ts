@@ -1,18 +1,18 @@
 import {
   filterFilesByPath,
-  type SupportedFile,
   type UnsupportedFile,
 } from '../../models/hub/classifyHubFiles';
+import type { HubFile } from '../../types/services/hub';
 import type { LoadedListing } from './useHubListing';
 
 /** A row's position in its card, which decides its corners and its divider. */
-export interface RowEdges {
+interface RowEdges {
   isFirst: boolean;
   isLast: boolean;
 }
 
 export type ListingRow = RowEdges & { key: string } & (
-    | { kind: 'supported'; file: SupportedFile }
+    | { kind: 'supported'; file: HubFile }
     | { kind: 'unsupportedToggle'; fileCount: number }
     | { kind: 'unsupported'; file: UnsupportedFile }
   );

@@ -21,7 +21,7 @@ export interface LoadedListing extends ClassifiedFiles, ListingView {
   isInitiallyFiltered: boolean;
 }
 
-export type Listing =
+type Listing =
   | { status: 'idle' | 'loading' }
   | { status: 'failed'; error: unknown }
   | LoadedListing;

@@ -13,7 +13,7 @@ import {
 } from '../../models/url/parseModelLink';
 import { useHubListing } from './useHubListing';
 
-export type AddModelTab = 'hub' | 'direct' | 'import';
+type AddModelTab = 'hub' | 'direct' | 'import';
 
 export type LinkForm = ReturnType<typeof useLinkForm>;
 

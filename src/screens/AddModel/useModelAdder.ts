@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useDialogs } from '../../components/dialogs';
 import { useAppStores } from '../../hooks/useAppStores';
 import { useServices } from '../../hooks/useServices';
-import type { SupportedFile } from '../../models/hub/classifyHubFiles';
+import { getHubFileName } from '../../models/hub/classifyHubFiles';
 import { buildResolveUrl } from '../../models/url/hubUrls';
 import type { FileLink } from '../../models/url/parseModelLink';
 import type { AppNavigation } from '../../navigation/routes';
@@ -11,7 +11,7 @@ import type {
   AddModelOutcome,
   DownloadSource,
 } from '../../stores/models/modelsState';
-import type { HubRepository } from '../../types/services/hub';
+import type { HubFile, HubRepository } from '../../types/services/hub';
 
 /** Hands files to the models store, reports refusals, and returns to Models once a row exists. */
 export function useModelAdder() {
@@ -55,11 +55,11 @@ export function useModelAdder() {
       ),
     downloadLink: (file: FileLink) =>
       addDownload({ ...file, source: 'url', sizeBytes: null, sha256: null }),
-    downloadHubFile: (repository: HubRepository, file: SupportedFile) =>
+    downloadHubFile: (repository: HubRepository, file: HubFile) =>
       addDownload({
         source: 'hub',
         url: buildResolveUrl(repository, file.path),
-        fileName: file.fileName,
+        fileName: getHubFileName(file),
         repoId: repository.repoId,
         sizeBytes: file.size,
         sha256: file.sha256 ?? null,

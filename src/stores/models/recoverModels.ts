@@ -34,13 +34,13 @@ function recoverModel(
     return hasFinalFile ? model : failWith(createMissingFileError(model));
   }
   if (hasFinalFile) {
-    return failWith(
-      new ModelError(
-        'recoverable',
-        'The app closed while checking this file',
-        'The file may be damaged. Retry checks it again.',
-      ),
+    const error = new ModelError(
+      'recoverable',
+      'The app closed while checking this file',
+      'The file may be damaged. Retry checks it again.',
     );
+    // A `progress` of 1 tells the screens that Retry has a complete file to check.
+    return { ...failWith(error), progress: 1 };
   }
   if (model.source === 'local') {
     return failWith(

@@ -46,6 +46,10 @@ describe('after a crash in validation', () => {
     expect(services.inspector.validatedPaths).toEqual([]);
   });
 
+  it('records that the file is complete', () => {
+    expect(app.getModel().progress).toBe(1);
+  });
+
   it('validates the file again on Retry', async () => {
     await app.actions.retryModel(app.getModel().id);
     await app.waitUntilIdle();

@@ -4,6 +4,16 @@ import { setUpTests } from 'react-native-reanimated';
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
+// react-native-modal triggers this deprecation warning, with a long stack trace, in every suite that opens a dialog.
+const printWarning = console.warn;
+console.warn = (...parameters) => {
+  if (
+    !String(parameters[0]).startsWith('InteractionManager has been deprecated')
+  ) {
+    printWarning(...parameters);
+  }
+};
+
 // These tests run the whole app on real timers, so its state also changes between `act` calls.
 beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });

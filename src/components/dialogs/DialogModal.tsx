@@ -4,6 +4,7 @@ import {
   Pressable,
   StyleSheet,
   useWindowDimensions,
+  View,
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -14,6 +15,8 @@ import type { DialogRequest } from './dialogRequest';
 import { MenuBody } from './MenuBody';
 
 const ANIMATION_MS = 180;
+/** The second tap of a double tap on the opening control must not answer the dialog. */
+const DOUBLE_TAP_INTERVAL_MS = 300;
 
 interface Props {
   request: DialogRequest;
@@ -28,7 +31,15 @@ export function DialogModal({ request, onClosed }: Props) {
   const [choice, setChoice] = useState<{ optionIndex: number | null } | null>(
     null,
   );
+  const [isTouchBlocked, setIsTouchBlocked] = useState(true);
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setIsTouchBlocked(false),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
 
   // The first choice wins, so that a double tap acts once.
   const choose = useCallback(
@@ -74,6 +85,7 @@ export function DialogModal({ request, onClosed }: Props) {
           aria-hidden
           accessible={false}
           tabIndex={-1}
+          disabled={isTouchBlocked}
           onPress={() => choose(null)}
           style={styles.backdrop}
         />
@@ -91,6 +103,9 @@ export function DialogModal({ request, onClosed }: Props) {
       }
     >
       <Body request={request} onChoose={choose} />
+      {isTouchBlocked && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </Modal>
   );
 }

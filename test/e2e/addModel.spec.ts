@@ -1,8 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
-import { pressButton } from './support/actions';
+import { pressButton, waitForResults } from './support/actions';
 import { expect, test } from './support/fixtures';
-
-const RUN_TIMEOUT_MS = 90_000;
 
 function getReadyRow(page: Page) {
   return page.getByRole('button', { name: /^sample-tiny.*, Ready, / });
@@ -57,9 +55,7 @@ test('a model downloaded from a hub runs in a benchmark', async ({ page }) => {
   await page.getByRole('checkbox', { name: /^sample-tiny/ }).check();
   await pressButton(page, 'Run');
 
-  await expect(page.getByRole('button', { name: 'Run again' })).toBeVisible({
-    timeout: RUN_TIMEOUT_MS,
-  });
+  await waitForResults(page);
   await expect(
     page.getByLabel(/^sample-tiny.*\d tokens per second/).first(),
   ).toBeVisible();

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
-import { readFile } from 'node:fs/promises';
 import { PRODUCT_IDS } from '../../src/constants/buildConfig';
 import { buildModel, buildPlan, buildRunDetail } from '../support/records';
+import { downloadExport, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const MODEL = buildModel();
@@ -37,7 +37,7 @@ async function openHistory(page: Page, loadsMs: number[]) {
     { details: runs, productId: PRODUCT_IDS.lifetime },
   );
   await expect(page.getByText('Premium', { exact: true })).toBeVisible();
-  await page.getByRole('button', { name: 'History' }).click();
+  await pressButton(page, 'History');
   return runs;
 }
 
@@ -45,14 +45,7 @@ async function compareAllRuns(page: Page, runCount: number) {
   for (let index = 0; index < runCount; index += 1) {
     await page.getByRole('checkbox').nth(index).click();
   }
-  await page.getByRole('button', { name: 'Compare', exact: true }).click();
-}
-
-async function downloadExport(page: Page, buttonName: string, format: RegExp) {
-  await page.getByRole('button', { name: buttonName }).click();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: format }).click();
-  return readFile(await (await download).path(), 'utf8');
+  await pressButton(page, 'Compare');
 }
 
 test('two runs are compared against a selectable baseline', async ({
@@ -87,7 +80,8 @@ test('four runs with six-digit figures fit a 320 pt window', async ({
 
 test('History exports a CSV that reads back', async ({ page }) => {
   await openHistory(page, [1000, 500]);
-  const text = await downloadExport(page, 'Export listed runs', /^CSV/);
+  await pressButton(page, 'Export listed runs');
+  const text = await downloadExport(page, 'CSV');
   expect(parse(text, { bom: true, columns: true })).toMatchObject(
     ['500', '501', '502', '1000', '1001', '1002'].map(loadMs => ({
       plan: `'${PLAN.name}`,
@@ -99,7 +93,8 @@ test('History exports a CSV that reads back', async ({ page }) => {
 test('Compare exports its runs as lossless JSON', async ({ page }) => {
   const runs = await openHistory(page, [1000, 500]);
   await compareAllRuns(page, 2);
-  const text = await downloadExport(page, 'Export compared runs', /^JSON/);
+  await pressButton(page, 'Export compared runs');
+  const text = await downloadExport(page, 'JSON');
   expect(JSON.parse(text).runs).toEqual(runs.reverse());
 });
 
@@ -117,10 +112,10 @@ test('a swipe deletes a run, which stays deleted after a relaunch', async ({
     .getByLabel(/^Delete =Reply/)
     .first()
     .click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await pressButton(page, 'Delete');
   await expect(page.getByRole('checkbox')).toHaveCount(1);
 
   await page.evaluate(() => window.preview.killApp());
-  await page.getByRole('button', { name: 'History' }).click();
+  await pressButton(page, 'History');
   await expect(page.getByRole('checkbox')).toHaveCount(1);
 });

@@ -1,26 +1,20 @@
 import type { Page } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
-import { readFile } from 'node:fs/promises';
 import { generateModel } from '../../dev/models/generateModel';
-import { limitToOneThread, pressButton } from './support/actions';
+import {
+  deleteAllData,
+  downloadExport,
+  importFiles,
+  limitToOneThread,
+  pressButton,
+  waitForReadyModels,
+  waitForResults,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
-const RUN_TIMEOUT_MS = 90_000;
-
 async function returnHomeWhenReady(page: Page, modelCount: number) {
-  await expect(
-    page.getByRole('heading', { name: 'Models', exact: true }),
-  ).toBeVisible();
-  await expect(page.getByRole('button', { name: /, Ready, / })).toHaveCount(
-    modelCount,
-  );
+  await waitForReadyModels(page, modelCount);
   await pressButton(page, 'Back');
-}
-
-async function waitForResults(page: Page) {
-  await expect(page.getByRole('button', { name: 'Run again' })).toBeVisible({
-    timeout: RUN_TIMEOUT_MS,
-  });
 }
 
 test('a new user adds models, runs, unlocks, compares, exports and deletes everything', async ({
@@ -35,7 +29,7 @@ test('a new user adds models, runs, unlocks, compares, exports and deletes every
     await page.getByLabel('Repository URL').fill(repositoryUrl);
     await pressButton(page, 'List files');
     await page.getByRole('radio', { name: /sample-tiny/ }).click();
-    await page.getByRole('button', { name: /^Download/ }).click();
+    await pressButton(page, /^Download/);
     await returnHomeWhenReady(page, 1);
   });
 
@@ -50,11 +44,7 @@ test('a new user adds models, runs, unlocks, compares, exports and deletes every
   });
 
   await test.step('import a model', async () => {
-    await pressButton(page, 'Add model');
-    await page.getByRole('tab', { name: 'Import' }).click();
-    const chooser = page.waitForEvent('filechooser');
-    await pressButton(page, 'Choose files');
-    await (await chooser).setFiles(await generateModel({ text: 'multiByte' }));
+    await importFiles(page, [await generateModel({ text: 'multiByte' })]);
     await returnHomeWhenReady(page, 3);
     await limitToOneThread(page);
   });
@@ -87,9 +77,7 @@ test('a new user adds models, runs, unlocks, compares, exports and deletes every
     await page.getByRole('checkbox').nth(1).click();
     await pressButton(page, 'Compare');
     await pressButton(page, 'Export compared runs');
-    const download = page.waitForEvent('download');
-    await page.getByRole('button', { name: /^CSV/ }).click();
-    const csvText = await readFile(await (await download).path(), 'utf8');
+    const csvText = await downloadExport(page, 'CSV');
     expect(parse(csvText, { bom: true, columns: true })).toMatchObject(
       Array(12).fill({ plan: 'Three ways', status: 'ok', output_tokens: '32' }),
     );
@@ -97,11 +85,7 @@ test('a new user adds models, runs, unlocks, compares, exports and deletes every
 
   await test.step('delete all data', async () => {
     await page.evaluate(() => window.preview.killApp());
-    await pressButton(page, 'Settings');
-    await page.getByRole('button', { name: /^Delete all data/ }).click();
-    await pressButton(page, 'Delete everything');
-    await pressButton(page, 'OK');
-    await pressButton(page, 'Back');
+    await deleteAllData(page);
     await expect(page.getByText('Add a model to start')).toBeVisible();
   });
 });

@@ -1,4 +1,8 @@
-import { limitToOneThread, pressButton } from './support/actions';
+import {
+  limitToOneThread,
+  pressButton,
+  waitForResults,
+} from './support/actions';
 import { expect, openPreview, test } from './support/fixtures';
 
 test('a killed app can write neither records nor files', async ({ page }) => {
@@ -56,7 +60,7 @@ test('a wide window shows a panel that controls the app in the phone frame', asy
 
 test('a mouse drag opens a swipe row without pressing it', async ({ page }) => {
   await page.evaluate(() => window.preview.addSamples(['tiny']));
-  await page.getByRole('button', { name: 'Manage' }).click();
+  await pressButton(page, 'Manage models');
   const row = page.getByText('sample-tiny-Q8_0').filter({ visible: true });
   await row.hover();
   const { x = 0, y = 0 } = (await row.boundingBox()) ?? {};
@@ -94,7 +98,7 @@ test('the background condition pauses a run until it is lifted', async ({
   await page.evaluate(() =>
     window.preview.setConditions({ isBackground: false }),
   );
-  await expect(page.getByRole('button', { name: 'Run again' })).toBeVisible();
+  await waitForResults(page);
 });
 
 test('a small RAM size makes a model too large', async ({ page }) => {

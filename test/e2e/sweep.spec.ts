@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 import { PRODUCT_IDS } from '../../src/constants/buildConfig';
-import { pressButton } from './support/actions';
+import { pressButton, waitForResults } from './support/actions';
 import { expect, test } from './support/fixtures';
-
-const RUN_TIMEOUT_MS = 120_000;
 
 /** Saves the plans "Sweep", over 1 and 2 threads, and "Plain" for a premium user. */
 async function seedPlans(page: Page): Promise<void> {
@@ -26,9 +24,8 @@ async function seedPlans(page: Page): Promise<void> {
 
 async function runPlan(page: Page, planName: string): Promise<void> {
   await pressButton(page, `Run ${planName}`);
-  await expect(page.getByTestId('timing-card')).toContainText(planName, {
-    timeout: RUN_TIMEOUT_MS,
-  });
+  await waitForResults(page);
+  await expect(page.getByTestId('timing-card')).toContainText(planName);
 }
 
 /** Returns the `n_threads` load parameter of each generation so far. */

@@ -10,6 +10,11 @@ interface Props {
   model: ModelTarget;
 }
 
+/** An import cannot be fetched again, so Retry needs its complete copy. */
+function canRetry({ state, source, progress }: ModelTarget): boolean {
+  return state === 'failed' && (source !== 'local' || progress === 1);
+}
+
 /** The one control at the end of a row, which depends on the model's state. */
 export function ModelRowControl({ model }: Props) {
   const actions = useModelActions(model);
@@ -27,7 +32,7 @@ export function ModelRowControl({ model }: Props) {
   }
   const button = isTransferring(model)
     ? { label: 'Cancel', onPress: actions.confirmCancellation }
-    : model.state === 'failed'
+    : canRetry(model)
       ? { label: 'Retry', onPress: actions.retryTransfer }
       : { label: 'Remove', onPress: actions.confirmDeletion };
   return (

@@ -77,6 +77,17 @@ test('Retry continues a paused download', async () => {
   expect(await screen.findByText('Ready')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Retry', 'a download', { source: 'url', progress: 0 }],
+  ['Retry', 'an import with a complete copy', { source: 'local', progress: 1 }],
+  ['Remove', 'an import without a copy', { source: 'local', progress: 0 }],
+] as const)('a failed row offers %s for %s', async (label, _, overrides) => {
+  await openModels({ models: [buildModel({ state: 'failed', ...overrides })] });
+  expect(
+    screen.getByRole('button', { name: `${label} Aster 1B` }),
+  ).toBeOnTheScreen();
+});
+
 test('Cancel removes a download after a confirmation', async () => {
   await openModels({ models: [INTERRUPTED_DOWNLOAD] });
   await pressButton('Cancel Aster 1B');

@@ -16,7 +16,11 @@ import { useAppState } from '../../hooks/useAppState';
 import { useMemoryEstimate } from '../../hooks/useMemoryEstimate';
 import { getToneColors, SPACE, useColors } from '../../theme';
 import { areLoadSettingsEqual } from '../../types/loadSettings';
-import { formatMemorySize, formatNumber } from '../../utils/formatQuantity';
+import {
+  formatFileSize,
+  formatMemorySize,
+  formatNumber,
+} from '../../utils/formatQuantity';
 import { FIELD_LABELS } from './modelFormSchema';
 import type { ModelForm } from './useModelForm';
 
@@ -44,15 +48,18 @@ export function MemoryFitCard({ form }: Props) {
     areLoadSettingsEqual(settings, loadSettings),
   );
   const isBlocked = wasKilled || fitLevel === 'tooLarge';
+  const fileSize = formatFileSize(model.sizeBytes);
+  const fileSizeInRam = formatMemorySize(model.sizeBytes);
   return (
     <Card>
       <View style={styles.row}>
-        <Figure
-          label="Estimated use"
-          value={formatMemorySize(estimatedBytes)}
-          unit={`at context ${formatNumber(loadSettings.contextLength)}`}
-          variant="heading"
-        />
+        <View style={styles.figure}>
+          <Figure
+            label={`Estimate at context ${formatNumber(loadSettings.contextLength)}`}
+            value={formatMemorySize(estimatedBytes)}
+            variant="heading"
+          />
+        </View>
         <View>
           <Badge label={FIT_LABELS[fitLevel]} tone={FIT_TONES[fitLevel]} />
         </View>
@@ -64,6 +71,11 @@ export function MemoryFitCard({ form }: Props) {
       <AppText variant="footnote" tone="neutral" isFigure>
         {`${formatMemorySize(freeBytes)} of ${formatMemorySize(totalBytes)} RAM is free.${FIT_ADVICE[fitLevel]}`}
       </AppText>
+      {fileSizeInRam !== fileSize && (
+        <AppText variant="caption" tone="neutral" isFigure>
+          {`RAM uses binary units: the ${fileSize} file is ${fileSizeInRam} in RAM.`}
+        </AppText>
+      )}
       {measuredPeak && (
         <>
           <Divider />
@@ -107,4 +119,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACE.md,
   },
+  figure: { flexShrink: 1 },
 });

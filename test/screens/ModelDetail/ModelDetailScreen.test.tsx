@@ -89,6 +89,13 @@ test.each([
   await expectStoredModel({ ignoreMemoryLimit: true });
 });
 
+test('converts the file size to the binary units of RAM', async () => {
+  await openModelDetail({ sizeBytes: 4.9e9 });
+  expect(
+    screen.getByText(/the 4.9 GB file is 4.6 GB in RAM/),
+  ).toBeOnTheScreen();
+});
+
 test('shows the measured peak with its context length', async () => {
   await openModelDetail({
     measuredPeak: { peakMemoryMB: 1090, loadSettings: DEFAULT_LOAD_SETTINGS },

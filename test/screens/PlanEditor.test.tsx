@@ -60,6 +60,13 @@ test('saving an empty form names every missing field', async () => {
   ).toBeVisible();
 });
 
+test('a single invalid field is named in the singular', async () => {
+  await openSavedPlan();
+  typeText('Name', '');
+  await pressButton('Save');
+  expect(screen.getByText('Correct this first: Name')).toBeVisible();
+});
+
 test('an over-long pasted prompt gets a message at once and is not cut', async () => {
   await openNewPlan();
   typeText('Prompt', 'p'.repeat(8001));
@@ -189,4 +196,23 @@ describe('with 12 models', () => {
     await pressButton('Show all, 3 more models');
     expect(screen.getAllByRole('checkbox')).toHaveLength(12);
   });
+});
+
+test('deleting a plan with its runs does not return to their Results', async () => {
+  const services = createFakeServices();
+  await seedRecords(services, {
+    models: [model],
+    plans: [plan],
+    runs: [buildRunDetail({ plan, models: [model] })],
+  });
+  await renderApp(services);
+  await pressButton(/^Aster 1B ran at/);
+  await pressButton('More actions');
+  await pressButton('Edit plan');
+
+  await pressButton('Plan options');
+  await pressButton('Delete');
+  await pressButton('Delete plan and runs');
+
+  expect(await waitForHome()).toBeOnTheScreen();
 });

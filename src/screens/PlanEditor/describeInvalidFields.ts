@@ -6,5 +6,8 @@ export function describeInvalidFields(errors: PlanFormErrors): string | null {
   const labels = Object.entries(FIELD_LABELS)
     .filter(([field]) => errors[field as keyof PlanForm])
     .map(([, label]) => label);
-  return labels.length > 0 ? `Correct these first: ${labels.join(', ')}` : null;
+  const pronoun = labels.length === 1 ? 'this' : 'these';
+  return labels.length > 0
+    ? `Correct ${pronoun} first: ${labels.join(', ')}`
+    : null;
 }

@@ -3,12 +3,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useDialogs } from '../../components/dialogs';
 import { useAppStores } from '../../hooks/useAppStores';
+import type { AppNavigation } from '../../navigation/routes';
 import { formatCount } from '../../utils/formatQuantity';
 import type { PlanEditor } from './usePlanEditor';
 
 /** Returns the function that opens the Duplicate and Delete menu of a saved plan. */
 export function usePlanMenu(editor: PlanEditor): () => Promise<void> {
-  const navigation = useNavigation();
+  const navigation = useNavigation<AppNavigation>();
   const dialogs = useDialogs();
   const { history, plans } = useAppStores();
 
@@ -50,7 +51,10 @@ export function usePlanMenu(editor: PlanEditor): () => Promise<void> {
         await history.getState().deletePlanRuns(planId);
       }
       await plans.getState().deletePlan(planId);
-      editor.releaseGuard(navigation.goBack);
+      // The screen underneath may be the Results of a deleted run.
+      editor.releaseGuard(
+        choice === 'deleteRuns' ? navigation.popToTop : navigation.goBack,
+      );
     });
   }
 

@@ -88,7 +88,7 @@ test('the completed result stays reachable after a cancelled run and the deletio
     await createSeededServices({ plans: [], runs: [completed, cancelled] }),
   );
 
-  await pressButton(/Support reply · 40\.0 tok\/s/);
+  await pressButton('Aster 1B ran at 40.0 tok/s, Support reply');
 
   expect(
     await screen.findByRole('button', { name: 'Export CSV' }),

@@ -26,7 +26,9 @@ export function DeviceCard() {
   const totalRamBytes = device.totalRamMB * BYTES_PER_MEMORY_MB;
   const names = (
     <View accessible>
-      <AppText isBold>{device.name}</AppText>
+      <AppText isBold numberOfLines={2}>
+        {device.name}
+      </AppText>
       <AppText variant="footnote" tone="neutral">
         {joinDetails([
           device.modelName,

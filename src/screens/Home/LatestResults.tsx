@@ -33,13 +33,16 @@ export function LatestResults() {
       <RowGroup>
         {runs.map(run => {
           const { title, tone } = describeConclusion(run);
+          const speed = formatLeaderSpeed(run);
           return (
             <ListRow
               key={run.id}
               title={title}
-              subtitle={[run.planNameSnapshot, formatLeaderSpeed(run)]
-                .filter(Boolean)
-                .join(' · ')}
+              subtitle={
+                speed && !title.includes(speed)
+                  ? `${run.planNameSnapshot} · ${speed}`
+                  : run.planNameSnapshot
+              }
               leading={
                 <IconTile
                   icon={

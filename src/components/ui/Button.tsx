@@ -4,7 +4,7 @@ import { RADIUS, SPACE, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'danger';
 
 interface Props {
   label: string;

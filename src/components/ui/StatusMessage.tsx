@@ -1,9 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
+
+// In a shorter window, as on a phone in landscape, the icon and padding would push the text out of view.
+const FULL_LAYOUT_MIN_HEIGHT = 480;
 
 interface Props {
   icon: LucideIcon;
@@ -16,9 +19,10 @@ interface Props {
 
 /** A centered empty, error or locked state. */
 export function StatusMessage({ icon, tone, title, message, children }: Props) {
+  const isFullLayout = useWindowDimensions().height >= FULL_LAYOUT_MIN_HEIGHT;
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} isLarge />
+    <View style={[styles.container, isFullLayout && styles.padded]}>
+      {isFullLayout && <IconTile icon={icon} tone={tone} isLarge />}
       <View style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -39,8 +43,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.xl,
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.xxl,
   },
+  padded: { paddingVertical: SPACE.xxl },
   action: { minWidth: 180, gap: SPACE.sm },
   text: { maxWidth: 360, gap: SPACE.sm },
 });

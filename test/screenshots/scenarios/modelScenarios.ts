@@ -24,24 +24,34 @@ async function addDirectLink(page: Page, fileName: string) {
   await page.getByRole('heading', { name: 'Models' }).waitFor();
 }
 
-/** Shows a download that stays at 42%, a queued one, and a copy that never ends. */
-async function startTransfers(page: Page) {
+/** Shows a download that stays at 42% until it is aborted. */
+async function startDownload(page: Page) {
   await openSeeded(page, { models: MODELS }, 'Manage models');
   await page.evaluate(() => {
-    const { clock, files, filePicker } = window.preview.services;
-    files.downloadToFile = ({ onResponse, onProgress }) => {
+    const { clock, files } = window.preview.services;
+    files.downloadToFile = ({ onResponse, onProgress, signal }) => {
       onResponse({ status: 200, headers: { 'content-length': '1300000000' } });
       const timeMs = clock.getMonotonicTimeMs();
       clock.getMonotonicTimeMs = () => timeMs + 30_000;
       onProgress(546e6);
-      return new Promise(() => {});
+      return new Promise((_, reject) =>
+        signal.addEventListener('abort', reject),
+      );
     };
+  });
+  await addDirectLink(page, 'dahlia-2b-q4_0.gguf');
+}
+
+/** Shows a download, a queued one, and a copy that never ends. */
+async function startTransfers(page: Page) {
+  await startDownload(page);
+  await page.evaluate(() => {
+    const { filePicker } = window.preview.services;
     filePicker.pickFiles = async () => [
       { uri: 'file', name: 'juniper-1b-q8_0.gguf', sizeBytes: 1.3e9 },
     ];
     filePicker.copyToCache = () => new Promise(() => {});
   });
-  await addDirectLink(page, 'dahlia-2b-q4_0.gguf');
   await addDirectLink(page, 'iris-3b-q5_k_m.gguf');
   await pressButtons(page, 'Add model');
   await page.getByRole('tab', { name: 'Import' }).click();
@@ -56,14 +66,16 @@ async function editContextLength(page: Page, text: string) {
 export const MODEL_SCENARIOS: Scenario[] = [
   {
     name: 'models-empty',
-    open: page =>
-      openSeeded(
+    async open(page) {
+      await openSeeded(
         page,
         { models: UNUSABLE_MODELS.slice(0, 1) },
         'Manage models',
         'Remove',
         'Delete$',
-      ),
+      );
+      await page.getByText('No models yet').waitFor();
+    },
   },
   {
     name: 'models-full',
@@ -75,6 +87,17 @@ export const MODEL_SCENARIOS: Scenario[] = [
     open: page => openSeeded(page, CROWDED_SEED, 'Manage models'),
   },
   { name: 'models-transfers', open: startTransfers },
+  {
+    name: 'models-offline',
+    async open(page) {
+      await startDownload(page);
+      await page.getByText('Downloading 42%').last().waitFor();
+      await page.evaluate(() =>
+        window.preview.setConditions({ isOffline: true }),
+      );
+      await page.getByText('You are offline').last().waitFor();
+    },
+  },
   {
     name: 'models-checking',
     async open(page) {

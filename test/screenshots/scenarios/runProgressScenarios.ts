@@ -128,6 +128,19 @@ async function openWaiting(page: Page) {
   await waitForText(page, /^Waiting$/);
 }
 
+async function openCancelling(page: Page) {
+  await openLoading(page);
+  await waitForText(page, /^1$/);
+  await pressButtonStartingWith(page, 'Cancel');
+  await waitForText(page, 'Cancelling');
+}
+
+async function openUnsavedResults(page: Page) {
+  const simulated = simulateSupportRun({ plan: { repeats: 1 } });
+  await startRun(page, { isStorageFull: true }, simulated);
+  await waitForText(page, "This run isn't saved");
+}
+
 function setBackground(page: Page, isBackground: boolean) {
   return page.evaluate(changes => window.preview.setConditions(changes), {
     isBackground,
@@ -178,21 +191,22 @@ export const RUN_PROGRESS_SCENARIOS: Scenario[] = [
       await pressButtonStartingWith(page, 'Back');
     },
   },
+  { name: 'run-cancelling', open: openCancelling },
   {
-    name: 'run-cancelling',
+    name: 'home-run-active',
     async open(page) {
-      await openLoading(page);
-      await waitForText(page, /^1$/);
-      await pressButtonStartingWith(page, 'Cancel');
-      await waitForText(page, 'Cancelling');
+      await openCancelling(page);
+      await pressButtonStartingWith(page, 'Leave this screen');
+      await waitForText(page, 'is still active');
     },
   },
+  { name: 'results-unsaved', open: openUnsavedResults },
   {
-    name: 'results-unsaved',
+    name: 'home-run-unsaved',
     async open(page) {
-      const simulated = simulateSupportRun({ plan: { repeats: 1 } });
-      await startRun(page, { isStorageFull: true }, simulated);
-      await waitForText(page, "This run isn't saved");
+      await openUnsavedResults(page);
+      await pressButtonStartingWith(page, 'Back');
+      await waitForText(page, 'is not saved');
     },
   },
 ];

@@ -15,7 +15,7 @@ export const BIRCH = buildModel({
   sizeBytes: 1_920_000_000,
   gpuLayers: 0,
 });
-export const CEDAR = buildModel({
+const CEDAR = buildModel({
   displayName: 'Cedar 8B',
   fileName: 'cedar-8b-q8_0.gguf',
   quantization: 'Q8_0',

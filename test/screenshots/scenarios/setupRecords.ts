@@ -49,7 +49,7 @@ export const MODELS = [
 ];
 
 /** Seven, so that a plan with six targets leaves one disabled. */
-export const MANY_MODELS = [
+const MANY_MODELS = [
   ...MODELS,
   buildSizedModel(LONG_NAME, 9.1e9, {
     quantization: 'IQ4_XS',
@@ -70,6 +70,8 @@ export const UNUSABLE_MODELS = [
   }),
   buildSizedModel('Ginkgo 7B', 4.1e9, {
     state: 'failed',
+    source: 'url',
+    sourceUrl: 'https://files.example.com/ginkgo-7b.gguf',
     errorMessage: 'The file is incomplete',
     errorDetail: 'It ends before its last tensor. Retry downloads it again.',
   }),

@@ -41,11 +41,6 @@ export function createHistoryStore(
 
     getResults: run => runs.getResults(run),
 
-    async getRunDetail(runId) {
-      const run = await runs.getRun(runId);
-      return run && { run, results: await runs.getResults(run) };
-    },
-
     listRuns: query => runs.listRuns(query),
 
     // A deletion that rejects may have committed, so the overview is reloaded either way.

@@ -18,7 +18,6 @@ export interface HistoryState {
   refreshOverview(): Promise<void>;
   getRun(runId: string): Promise<BenchmarkRun | null>;
   getResults(run: BenchmarkRun): Promise<TargetResult[]>;
-  getRunDetail(runId: string): Promise<RunDetail | null>;
   listRuns(query: RunQuery): Promise<RunPage>;
   deleteRuns(runIds: string[]): Promise<void>;
   deletePlanRuns(planId: string): Promise<void>;

@@ -84,7 +84,7 @@ export function AddModelScreen({ navigation }: ScreenProps<'AddModel'>) {
       <ScreenList
         data={rows}
         // As many as a phone shows under the link and filter fields.
-        initialNumToRender={5}
+        initialNumToRender={6}
         // Typing in the filter replaces every mounted row.
         windowSize={3}
         // Clipping, Android's default, takes the focus from the header's text fields.

@@ -6,7 +6,7 @@ import { pressButton } from '../support/renderApp';
 
 test('check 8: Export CSV shares a file whose header lists plan, target, repeat, metrics and status', async () => {
   const { files, shareSheet } = await launchWithRuns([buildRunAt(0)]);
-  await pressButton(/^Aster 1B.*, First · /);
+  await pressButton(/^Aster 1B.*, First$/);
   await pressButton('Export CSV');
   await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
 

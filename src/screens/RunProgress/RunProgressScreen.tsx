@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import {
   AppText,
@@ -12,6 +11,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppState } from '../../hooks/useAppState';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import type { ScreenProps } from '../../navigation/routes';
+import { CancelButton } from './CancelButton';
 import { MeasurementCard } from './MeasurementCard';
 import { OverallProgress } from './OverallProgress';
 import { RowStatusList } from './RowStatusList';
@@ -51,19 +51,12 @@ export function RunProgressScreen({ navigation }: ScreenProps<'RunProgress'>) {
       footer={
         isCancelling ? (
           <Button
-            key="leave"
             label="Leave this screen"
             variant="secondary"
             onPress={() => navigation.goBack()}
           />
         ) : (
-          <Button
-            key="cancel"
-            label="Cancel"
-            icon={X}
-            variant="secondary"
-            onPress={cancelRun}
-          />
+          <CancelButton onPress={cancelRun} />
         )
       }
     >

@@ -4,6 +4,7 @@ import {
   getMetricMax,
   type RowReport,
 } from '../../benchmark/analysis/rowReports';
+import { getBackendLabel } from '../../benchmark/metrics/resultLabels';
 import { SPACE } from '../../theme';
 import type { BenchmarkRun } from '../../types/run';
 import { AppText, RowGroup } from '../ui';
@@ -12,7 +13,6 @@ import { RowLine } from './RowLine';
 import {
   describeRepeatCount,
   findSharedCpuReason,
-  getBackendLabel,
   getSweepStanding,
   listRowRemarks,
 } from './rowText';

@@ -1,17 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import type { RowReport } from '../../benchmark/analysis/rowReports';
-import { OUTPUT_DEFECT_LABELS } from '../../benchmark/metrics/resultLabels';
+import {
+  getBackendLabel,
+  OUTPUT_DEFECT_LABELS,
+} from '../../benchmark/metrics/resultLabels';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getSeriesColor, SPACE, useColors } from '../../theme';
 import { MetricBar } from '../charts/MetricBar';
 import { Badge } from '../ui';
 import { MetricFigure } from './MetricFigure';
 import { RowHeader } from './RowHeader';
-import {
-  getBackendLabel,
-  ROW_TIMING_KEYS,
-  type SweepStanding,
-} from './rowText';
+import { ROW_TIMING_KEYS, type SweepStanding } from './rowText';
 
 export interface TimingFiguresProps {
   report: RowReport;

@@ -2,10 +2,10 @@ import type { RowReport } from '../../benchmark/analysis/rowReports';
 import { formatSpokenMetric } from '../../benchmark/metrics/formatMetric';
 import {
   BACKEND_LABELS,
+  getBackendLabel,
   OUTPUT_DEFECT_LABELS,
 } from '../../benchmark/metrics/resultLabels';
 import type { BenchmarkRun } from '../../types/run';
-import type { TargetSummary } from '../../types/summary';
 import { formatCount } from '../../utils/formatQuantity';
 
 /** The standing of a sweep row that leads its target. Only `best` leads beyond the noise. */
@@ -55,10 +55,6 @@ export function listRowRemarks(
       `${formatCount(failedCount, 'repeat')} failed. ${failure.message}`,
     skippedCount > 0 && `${formatCount(skippedCount, 'repeat')} skipped.`,
   ].filter(remark => typeof remark === 'string');
-}
-
-export function getBackendLabel(summary: TargetSummary): string {
-  return BACKEND_LABELS[summary.backend ?? 'cpu'];
 }
 
 export function getSweepStanding(

@@ -36,7 +36,7 @@ export function RunBrowser({ navigation }: Props) {
   const { selectedRuns, toggleRun, clearSelection } = useRunSelection(
     pages.runs,
   );
-  const deleteRuns = useRunDeletion(pages);
+  const deleteRuns = useRunDeletion(pages.removeRuns);
 
   const runIds = selectedRuns.map(run => run.id);
   const hasSelection = runIds.length > 0;

@@ -3,7 +3,6 @@ import { useDialogs } from '../../components/dialogs';
 import { useAppState } from '../../hooks/useAppState';
 import type { BenchmarkRun } from '../../types/run';
 import { formatDateTime } from '../../utils/formatDate';
-import type { RunPages } from './useRunPages';
 
 function describeDeletion(runs: BenchmarkRun[]) {
   const [run] = runs;
@@ -18,11 +17,8 @@ function describeDeletion(runs: BenchmarkRun[]) {
       };
 }
 
-/**
- * Returns a function that deletes runs after a confirmation. Their rows are
- * removed without waiting for storage, and a failure reloads the list.
- */
-export function useRunDeletion({ removeRuns, reloadRuns }: RunPages) {
+/** Returns a function that deletes runs after a confirmation. */
+export function useRunDeletion(onDeleted: (runIds: string[]) => void) {
   const dialogs = useDialogs();
   const deleteRuns = useAppState('history', history => history.deleteRuns);
   return useCallback(
@@ -34,18 +30,12 @@ export function useRunDeletion({ removeRuns, reloadRuns }: RunPages) {
       });
       if (isConfirmed) {
         const runIds = runs.map(run => run.id);
-        removeRuns(runIds);
-        const isDeleted = await dialogs.runAction("Couldn't delete", () =>
-          deleteRuns(runIds),
-        );
-        if (isDeleted) {
-          // A page that loaded during the deletion can contain the runs again.
-          removeRuns(runIds);
-        } else {
-          reloadRuns();
-        }
+        await dialogs.runAction("Couldn't delete", async () => {
+          await deleteRuns(runIds);
+          onDeleted(runIds);
+        });
       }
     },
-    [deleteRuns, dialogs, reloadRuns, removeRuns],
+    [deleteRuns, dialogs, onDeleted],
   );
 }

@@ -15,7 +15,6 @@ interface PageState {
 
 export interface RunPages extends Omit<PageState, 'cursor'> {
   loadNextPage(): void;
-  reloadRuns(): void;
   removeRuns(runIds: string[]): void;
 }
 
@@ -75,10 +74,9 @@ export function useRunPages(planId: string | null): RunPages {
     [listRuns, planId],
   );
 
-  const reloadRuns = useCallback(() => {
+  useEffect(() => {
     loadPage(null);
-  }, [loadPage]);
-  useEffect(reloadRuns, [reloadRuns, listVersion]);
+  }, [loadPage, listVersion]);
 
   // An empty list cannot be scrolled to request the runs that follow.
   useEffect(() => {
@@ -96,7 +94,6 @@ export function useRunPages(planId: string | null): RunPages {
 
   return {
     ...state,
-    reloadRuns,
     removeRuns,
     loadNextPage() {
       if (!state.isComplete && latestRequestRef.current === null) {

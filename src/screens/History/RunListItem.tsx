@@ -44,7 +44,7 @@ export const RunListItem = memo(function RunListItemContent({
   const isProblem =
     conclusion.tone === 'danger' || conclusion.tone === 'warning';
   const time = formatTime(run.startedAt);
-  const speed = formatLeaderSpeed(run);
+  const speed = formatLeaderSpeed(run, conclusion.title);
   const runLabel = `${run.planNameSnapshot}, ${formatDateTime(run.startedAt)}`;
   const deleteRun = () => onDelete([run]);
   const labelStyle = useIsLargeText() ? styles.stackedLabel : styles.label;

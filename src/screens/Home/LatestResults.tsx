@@ -33,13 +33,13 @@ export function LatestResults() {
       <RowGroup>
         {runs.map(run => {
           const { title, tone } = describeConclusion(run);
-          const speed = formatLeaderSpeed(run);
+          const speed = formatLeaderSpeed(run, title);
           return (
             <ListRow
               key={run.id}
               title={title}
               subtitle={
-                speed && !title.includes(speed)
+                speed
                   ? `${run.planNameSnapshot} · ${speed}`
                   : run.planNameSnapshot
               }

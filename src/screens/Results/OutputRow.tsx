@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findDifferenceIndex } from '../../benchmark/analysis/outputEvidence';
@@ -8,7 +7,7 @@ import {
   STOP_REASON_LABELS,
 } from '../../benchmark/metrics/resultLabels';
 import { AppText, Disclosure, SeriesDot } from '../../components/ui';
-import { SPACE, useColors } from '../../theme';
+import { SPACE } from '../../theme';
 import type { TargetResult } from '../../types/result';
 import type { TargetSummary } from '../../types/summary';
 import { formatCount, formatNumber } from '../../utils/formatQuantity';
@@ -49,7 +48,6 @@ function describeRepeat(result: TargetResult, firstResult: TargetResult) {
 }
 
 export function OutputRow({ report, results, isInitiallyExpanded }: Props) {
-  const colors = useColors();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const { label, row, summary } = report;
   const [firstResult] = results;
@@ -63,11 +61,7 @@ export function OutputRow({ report, results, isInitiallyExpanded }: Props) {
       title={`Output · ${label}`}
       subtitle={describeEvidence(summary)}
       leading={<SeriesDot seriesIndex={row.seriesIndex} />}
-      trailing={
-        summary.output?.defect && (
-          <TriangleAlert size={18} color={colors.warning} />
-        )
-      }
+      titleTone={summary.output?.defect ? 'warning' : undefined}
       isInitiallyExpanded={isInitiallyExpanded}
     >
       {difference && (

@@ -15,7 +15,8 @@ import {
   type StoredOverview,
 } from './runOverview';
 
-const SEARCH_PAGE_SIZE = 10;
+/** The match is usually the first or second run, so search pages start small and double. */
+const SEARCH_PAGE_SIZE = { initial: 2, max: 64 };
 
 type EntryFilter = (entry: IndexEntry) => boolean;
 
@@ -47,14 +48,16 @@ async function findLatestRun(
   isMatch: (run: BenchmarkRun) => boolean,
 ): Promise<BenchmarkRun | null> {
   let cursor: string | null = null;
+  let limit = SEARCH_PAGE_SIZE.initial;
   do {
-    const query = { planId, cursor, limit: SEARCH_PAGE_SIZE };
+    const query = { planId, cursor, limit };
     const page = await readRunPage(records, overview, query);
     const run = page.runs.find(isMatch);
     if (run) {
       return run;
     }
     cursor = page.nextCursor;
+    limit = Math.min(limit * 2, SEARCH_PAGE_SIZE.max);
   } while (cursor !== null);
   return null;
 }

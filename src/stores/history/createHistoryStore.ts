@@ -30,10 +30,11 @@ export function createHistoryStore(
     refreshOverview: () =>
       refreshMutex.runExclusive(async () => {
         const overview = await runs.getOverview();
-        const [latestRun, latestCompletedRun] = await Promise.all([
-          getOptionalRun(overview.latestRunId),
-          getOptionalRun(overview.latestCompletedRunId),
-        ]);
+        const latestRun = await getOptionalRun(overview.latestRunId);
+        const latestCompletedRun =
+          overview.latestCompletedRunId === overview.latestRunId
+            ? latestRun
+            : await getOptionalRun(overview.latestCompletedRunId);
         set({ overview, latestRun, latestCompletedRun });
       }),
 

@@ -164,7 +164,9 @@ test('a kill after any write leaves every record or no data at all', async () =>
 test('storage usage is reported by category', async () => {
   const { stores } = await launchWithData();
   const usage = await stores.data.getState().getStorageUsage();
-  expect(usage.models).toBe(2 * 'GGUF'.length);
-  expect(Math.min(usage.records, usage.exports)).toBeGreaterThan(0);
-  expect(usage.total).toBe(usage.models + usage.records + usage.exports);
+  expect(usage.modelBytes).toBe(2 * 'GGUF'.length);
+  expect(Math.min(usage.recordBytes, usage.exportBytes)).toBeGreaterThan(0);
+  expect(usage.totalBytes).toBe(
+    usage.modelBytes + usage.recordBytes + usage.exportBytes,
+  );
 });

@@ -5,9 +5,9 @@ import { getSeriesColor, RADIUS, SPACE, useColors } from '../../theme';
 import { formatFileSize, MISSING_VALUE } from '../../utils/formatQuantity';
 
 const CATEGORIES = [
-  { key: 'models', label: 'Models' },
-  { key: 'records', label: 'Plans and runs' },
-  { key: 'exports', label: 'Exports' },
+  { key: 'modelBytes', label: 'Models' },
+  { key: 'recordBytes', label: 'Plans and runs' },
+  { key: 'exportBytes', label: 'Exports' },
 ] as const;
 
 interface Props {
@@ -22,9 +22,13 @@ export function StorageUsageCard({ usage }: Props) {
   return (
     <Card aria-busy={usage === null}>
       <View style={styles.totals}>
-        <Figure variant="heading" value={formatUsage('total')} unit="used" />
+        <Figure
+          variant="heading"
+          value={formatUsage('totalBytes')}
+          unit="used"
+        />
         <AppText variant="footnote" tone="neutral" isFigure>
-          {`${formatUsage('free')} free`}
+          {`${formatUsage('freeBytes')} free`}
         </AppText>
       </View>
       <View style={[styles.bar, { backgroundColor: colors.divider }]}>
@@ -37,7 +41,7 @@ export function StorageUsageCard({ usage }: Props) {
                 style={[
                   styles.segment,
                   {
-                    width: `${(100 * usage[key]) / (usage.total + usage.free)}%`,
+                    width: `${(100 * usage[key]) / (usage.totalBytes + usage.freeBytes)}%`,
                     backgroundColor: getSeriesColor(colors, index),
                   },
                 ]}

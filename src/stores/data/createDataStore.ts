@@ -19,18 +19,19 @@ export function createDataStore(
 
   return createStore<DataState>(() => ({
     async getStorageUsage() {
-      const [models, records, exports, free] = await Promise.all([
-        getDirectoryBytes(getModelsDirectory(files)),
-        context.repositories.getRecordBytes(),
-        getDirectoryBytes(getExportsDirectory(files)),
-        files.getFreeBytes(),
-      ]);
+      const [modelBytes, recordBytes, exportBytes, freeBytes] =
+        await Promise.all([
+          getDirectoryBytes(getModelsDirectory(files)),
+          context.repositories.getRecordBytes(),
+          getDirectoryBytes(getExportsDirectory(files)),
+          files.getFreeBytes(),
+        ]);
       return {
-        models,
-        records,
-        exports,
-        free,
-        total: models + records + exports,
+        modelBytes,
+        recordBytes,
+        exportBytes,
+        freeBytes,
+        totalBytes: modelBytes + recordBytes + exportBytes,
       };
     },
     deleteAllData: () => deleteAllData(context, stores),

@@ -1,12 +1,11 @@
 import type { DeleteAllDataOutcome } from '../deleteAllData';
 
-/** Sizes in bytes. */
 export interface StorageUsage {
-  models: number;
-  records: number;
-  exports: number;
-  total: number;
-  free: number;
+  modelBytes: number;
+  recordBytes: number;
+  exportBytes: number;
+  totalBytes: number;
+  freeBytes: number;
 }
 
 export interface DataState {
